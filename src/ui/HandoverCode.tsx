@@ -1,0 +1,3 @@
+import type { Game } from "../models/Game";
+
+export const HandoverCode = (_: { game: Game; testID: string }) => null;

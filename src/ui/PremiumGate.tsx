@@ -1,0 +1,3 @@
+import type { ReactNode } from "react";
+
+export const PremiumGate = ({ children }: { children: ReactNode }) => children;

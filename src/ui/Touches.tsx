@@ -1,0 +1,76 @@
+import { type ReactElement, useLayoutEffect, useMemo, useRef } from "react";
+import type { ViewProps } from "react-native";
+import {
+  GestureDetector,
+  type GestureTouchEvent,
+  usePanGesture,
+} from "react-native-gesture-handler";
+
+/** A finger, in the view's own coordinates even when the view is turned. */
+export interface Finger {
+  id: number;
+  x: number;
+  y: number;
+}
+
+interface Handlers {
+  onDown?(finger: Finger): void;
+  onMove?(finger: Finger): void;
+  onUp?(finger: Finger): void;
+  onCancel?(finger: Finger): void;
+}
+
+interface Props extends Handlers {
+  children: ReactElement;
+  /** Lets a vertical drag scroll the list that the view is in. */
+  scrolls?: boolean;
+}
+
+/**
+ * Reports every finger on its child. The gesture never activates, so it cancels no other:
+ * two players can touch the screen at once, which React Native's single responder does not allow.
+ */
+export function Touches({ children, scrolls, ...handlers }: Props) {
+  const latest = useRef<Handlers>(handlers);
+  useLayoutEffect(() => {
+    latest.current = handlers;
+  });
+
+  const config = useMemo(() => {
+    const relay = (name: keyof Handlers) => (event: GestureTouchEvent) => {
+      for (const finger of event.changedTouches) latest.current[name]?.(finger);
+    };
+    return {
+      manualActivation: true,
+      disableReanimated: true,
+      onTouchesDown: relay("onDown"),
+      onTouchesMove: relay("onMove"),
+      onTouchesUp: relay("onUp"),
+      onTouchesCancel: relay("onCancel"),
+    };
+  }, []);
+
+  return (
+    <GestureDetector
+      gesture={usePanGesture(config)}
+      touchAction={scrolls ? "pan-y" : "none"}
+    >
+      {children}
+    </GestureDetector>
+  );
+}
+
+const ACTIVATE = [{ name: "activate" }];
+
+/** What makes a view under `Touches` a button for screen readers and keyboards. */
+export const asButton = (label: string, activate: () => void): ViewProps => ({
+  accessible: true,
+  role: "button",
+  "aria-label": label,
+  accessibilityActions: ACTIVATE,
+  onAccessibilityAction: activate,
+  onClick: ({ nativeEvent }) => {
+    // A click that no pointer made; a touch has already been handled.
+    if ("detail" in nativeEvent && nativeEvent.detail === 0) activate();
+  },
+});
