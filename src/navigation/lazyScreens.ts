@@ -1,0 +1,60 @@
+import { type ComponentType, lazy } from "react";
+
+/** A screen whose code is run only when it is first opened, which keeps start-up to the clock's own. */
+const onDemand = <Name extends string, Props>(
+  name: Name,
+  load: () => Promise<Record<NoInfer<Name>, ComponentType<Props>>>,
+) => lazy(async () => ({ default: (await load())[name] }));
+
+export const ReviewScreen = onDemand(
+  "ReviewScreen",
+  () => import("../features/review/screens/ReviewScreen"),
+);
+export const StatisticsScreen = onDemand(
+  "StatisticsScreen",
+  () => import("../features/statistics/screens/StatisticsScreen"),
+);
+export const HeadToHeadScreen = onDemand(
+  "HeadToHeadScreen",
+  () => import("../features/statistics/screens/HeadToHeadScreen"),
+);
+export const RepertoireScreen = onDemand(
+  "RepertoireScreen",
+  () => import("../features/repertoire/screens/RepertoireScreen"),
+);
+export const LessonScreen = onDemand(
+  "LessonScreen",
+  () => import("../features/repertoire/screens/LessonScreen"),
+);
+export const ClubScreen = onDemand(
+  "ClubScreen",
+  () => import("../features/club/screens/ClubScreen"),
+);
+export const JoinClubScreen = onDemand(
+  "JoinClubScreen",
+  () => import("../features/club/screens/JoinClubScreen"),
+);
+export const AccountScreen = onDemand(
+  "AccountScreen",
+  () => import("../features/account/screens/AccountScreen"),
+);
+export const ScanScreen = onDemand(
+  "ScanScreen",
+  () => import("../features/handover/screens/ScanScreen"),
+);
+export const PremiumScreen = onDemand(
+  "PremiumScreen",
+  () => import("../features/premium/screens/PremiumScreen"),
+);
+export const BackupScreen = onDemand(
+  "BackupScreen",
+  () => import("../features/settings/screens/BackupScreen"),
+);
+export const AboutScreen = onDemand(
+  "AboutScreen",
+  () => import("../features/settings/screens/AboutScreen"),
+);
+export const LicencesScreen = onDemand(
+  "LicencesScreen",
+  () => import("../features/settings/screens/LicencesScreen"),
+);
