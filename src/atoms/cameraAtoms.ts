@@ -1,0 +1,5 @@
+import { atomWithLazy } from "jotai/utils";
+
+import { createCodeReader } from "../core/platform/camera";
+
+export const codeReaderAtom = atomWithLazy(createCodeReader);
