@@ -8,6 +8,7 @@ import { translator } from "../core/i18n/translator";
 import { loadGameInProgress } from "../core/storage/gameReads";
 import { openDatabase } from "../core/storage/openDatabase";
 import { keepClock } from "../features/game/services/clockKeeper";
+import { followStore } from "../features/premium/services/followStore";
 
 async function loadSettings(store: Store) {
   const stored = [preferencesAtom, lastSetupAtom, subscriptionAtom];
@@ -23,10 +24,11 @@ async function loadLibrary(store: Store) {
   store.set(liveGameAtom, await loadGameInProgress(database));
 }
 
-/** Reads what the first screen needs, and nothing more. Resolves to the function that stops the clock's keeper. */
+/** Reads what the first screen needs, and nothing more. Resolves to the function that stops what it started. */
 export async function startUp(store: Store): Promise<() => void> {
   const settings = loadSettings(store);
   // A failure to open the games is reported in the user's language, so it waits for the settings.
   await Promise.all([loadLibrary(store).finally(() => settings), settings]);
-  return keepClock(store);
+  const stops = [keepClock(store), followStore(store)];
+  return () => stops.forEach((stop) => stop());
 }

@@ -9,6 +9,11 @@ export const SubscriptionSchema = v.object({
 });
 export type Subscription = v.InferOutput<typeof SubscriptionSchema>;
 
+export const NO_SUBSCRIPTION: Subscription = {
+  premium: false,
+  expiresAt: null,
+};
+
 export interface Entitlement extends Subscription {
   finishedGames: number;
 }
