@@ -1,0 +1,5 @@
+export interface Opening {
+  eco: string;
+  /** In English: the family, then any variation after a colon. */
+  name: string;
+}
