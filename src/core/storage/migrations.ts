@@ -35,6 +35,10 @@ export const MIGRATIONS: readonly (readonly string[])[] = [
     `CREATE INDEX gamesByDate ON games (createdAt, id)`,
     `CREATE INDEX gamesByOpponent ON games (opponentId, createdAt)`,
     `CREATE INDEX gamesInProgress ON games (createdAt) WHERE status = 'paused'`,
+    // Holds every column that Statistics reads, which spares it the games' long rows.
+    `CREATE INDEX gamesInStatistics
+      ON games (createdAt, id, userColor, result, opponentId, openingName, status, importedFrom)
+      WHERE status = 'finished' AND userColor <> 'none' AND importedFrom <> 'club'`,
     `CREATE TABLE moves (
       gameId TEXT NOT NULL REFERENCES games (id) ON DELETE CASCADE,
       ply INTEGER NOT NULL,
