@@ -1,3 +1,37 @@
-import type { Game } from "../models/Game";
+import { lazy, Suspense } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { Text } from "react-native-paper";
 
-export const HandoverCode = (_: { game: Game; testID: string }) => null;
+import { type Game, isInProgress } from "../models/Game";
+import { space } from "./spacing";
+import { useColors } from "./theme";
+import { useCodeFrame } from "./useCodeFrame";
+
+// The end screen is loaded at start-up, and the encoders are not needed until a game is over.
+const GameQr = lazy(async () => ({
+  default: (await import("./GameQr")).GameQr,
+}));
+
+/** The whole game as a QR code, for the opponent to scan. */
+export function HandoverCode({ game, testID }: { game: Game; testID: string }) {
+  const { t } = useTranslation();
+  const color = useColors().onSurfaceVariant;
+  const frame = useCodeFrame();
+  if (isInProgress(game)) return null;
+  return (
+    <View style={styles.column}>
+      <Suspense fallback={<View style={frame} />}>
+        <GameQr game={game} testID={testID} />
+      </Suspense>
+      <Text variant="bodyMedium" style={[styles.caption, { color }]}>
+        {t("handover.caption", { screen: t("title.Scan") })}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: { gap: space.sm },
+  caption: { textAlign: "center" },
+});

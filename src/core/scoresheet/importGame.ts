@@ -1,25 +1,34 @@
 import type { Ending, Game, Move, Origin, Press } from "../../models/Game";
 import { moveNumber, sideToMove } from "../../models/Side";
 import type { Timing } from "../../models/TimeControl";
-import { stageMsDue, startingMs } from "../clock/timing";
+import { bonusFor, stageMsDue, startingMs } from "../clock/timing";
 import { boardEnding } from "./endings";
 import { newGame, type Pairing } from "./newGame";
 import { declare } from "./outcome";
 
-/** Works each thought out from the clock readings, as far as they tell it. */
+type Reading = Pick<Move, "clockAfterMs" | "thinkMs"> | null;
+
+/** A thought that is not given is worked out from the clock readings; without those the ply has no press. */
 function pressesFrom(
   timing: Timing,
-  clocks: readonly (number | null)[],
+  readings: readonly Reading[],
 ): (Press | null)[] {
-  return clocks.map((clockAfterMs, index) => {
-    if (clockAfterMs === null) return null;
+  return readings.map((reading, index) => {
+    if (!reading || reading.clockAfterMs === null) return null;
+    const { clockAfterMs } = reading;
     const before =
-      index < 2 ? startingMs(timing, sideToMove(index)) : clocks[index - 2];
+      index < 2
+        ? startingMs(timing, sideToMove(index))
+        : (readings[index - 2]?.clockAfterMs ?? null);
     const move = moveNumber(index);
     const stageMs = stageMsDue(timing, move) - stageMsDue(timing, move - 1);
-    const spent = (before ?? clockAfterMs) + stageMs - clockAfterMs;
-    const thinkMs = Math.max(0, spent + timing.incrementMs);
-    const bonusMs = timing.bonusKind === "delay" ? 0 : timing.incrementMs;
+    const thinkMs =
+      reading.thinkMs ??
+      (before === null
+        ? null
+        : Math.max(0, before + stageMs + timing.incrementMs - clockAfterMs));
+    if (thinkMs === null) return null;
+    const bonusMs = bonusFor(timing, thinkMs);
     return { clockAfterMs, thinkMs, bonusMs, stageMs };
   });
 }
@@ -30,26 +39,22 @@ export interface ForeignGame extends Pairing {
   importedFrom: Origin;
   /** Legal moves. Where one has a clock reading and no thinking time, that is worked out. */
   moves: readonly Move[];
+  /** The times of plies that were pressed after the last recorded move. */
+  unrecorded?: readonly Reading[];
   /** Null for a game that was never finished. */
   ending: Ending | null;
 }
 
 /** A game that was played elsewhere, in the shape of one played here. */
 export function importGame(foreign: ForeignGame): Game {
-  const { ending, importedFrom } = foreign;
-  const presses = pressesFrom(
-    foreign.timeControl,
-    foreign.moves.map((move) => move.clockAfterMs),
-  ).map((press, index) => {
-    const thinkMs = foreign.moves[index]?.thinkMs;
-    return press && typeof thinkMs === "number" ? { ...press, thinkMs } : press;
-  });
+  const { ending, importedFrom, moves, unrecorded = [] } = foreign;
+  const presses = pressesFrom(foreign.timeControl, [...moves, ...unrecorded]);
   const game: Game = {
     ...newGame(foreign.id, foreign.createdAt, foreign),
     endedAt: foreign.createdAt,
     importedFrom,
     presses,
-    moves: foreign.moves.map((move, index) => ({
+    moves: moves.map((move, index) => ({
       ...move,
       thinkMs: presses[index]?.thinkMs ?? null,
     })),

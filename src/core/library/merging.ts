@@ -1,0 +1,61 @@
+import { type Game, isInProgress } from "../../models/Game";
+
+export type Copy = Pick<Game, "revision" | "status" | "analysisStatus">;
+export type HeldCopy = Copy & Pick<Game, "importedFrom">;
+
+/** `analyse` takes the other copy's analysis alone. `wait` is a change that the game on the clock stands in the way of. */
+export type Verdict = "add" | "replace" | "analyse" | "keep" | "wait";
+
+/** Within one revision a game only moves on, from the clock to its end. */
+const STAGE = { active: 0, paused: 0, abandoned: 1, finished: 2 };
+
+const isLater = (incoming: Copy, held: Copy) =>
+  (incoming.revision - held.revision ||
+    STAGE[incoming.status] - STAGE[held.status]) > 0;
+
+/** What to do with a scanned or restored game, given this device's copy of the same id. */
+export function verdictOn(
+  incoming: Copy,
+  held: HeldCopy | null,
+  clockTaken: boolean,
+): Verdict {
+  // A copy that was only opened from the club is not yet the user's own.
+  const own = held?.importedFrom === "club" ? null : held;
+  if (own && !isLater(incoming, own)) {
+    const bringsAnalysis =
+      !isLater(own, incoming) &&
+      incoming.analysisStatus === "done" &&
+      own.analysisStatus !== "done";
+    return bringsAnalysis ? "analyse" : "keep";
+  }
+  if (own && isInProgress(own)) return "wait";
+  if (isInProgress(incoming) && clockTaken) return "wait";
+  return own ? "replace" : "add";
+}
+
+const sameMoves = (a: Game, b: Game) =>
+  a.moves.length === b.moves.length &&
+  a.moves.every((move, index) => move.uci === b.moves[index]?.uci);
+
+/** `game` with the finished analysis of `other`, if it lacks one and their moves are the same; otherwise `game` itself. */
+export function withAnalysisOf(game: Game, other: Game): Game {
+  if (game.analysisStatus === "done" || other.analysisStatus !== "done") {
+    return game;
+  }
+  if (isInProgress(game) || !sameMoves(game, other)) return game;
+  return {
+    ...game,
+    analysisStatus: "done",
+    moves: game.moves.map((move, index) => {
+      const { evalCp, bestUci, classification } = other.moves[index] ?? move;
+      return { ...move, evalCp, bestUci, classification };
+    }),
+  };
+}
+
+/** The later copy, still the game of whoever it was on this device. */
+export const replacing = (held: Game, incoming: Game): Game => ({
+  ...withAnalysisOf(incoming, held),
+  userColor: held.userColor,
+  importedFrom: held.importedFrom,
+});
