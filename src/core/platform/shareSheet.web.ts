@@ -1,12 +1,9 @@
 import type { ShareSheet } from "./Device";
+import { download } from "./download.web";
 
 export const createShareSheet = (): ShareSheet => ({
   async shareFile({ name, mimeType, text }) {
-    const link = document.createElement("a");
-    link.href = URL.createObjectURL(new Blob([text], { type: mimeType }));
-    link.download = name;
-    link.click();
-    setTimeout(() => URL.revokeObjectURL(link.href), 60_000);
+    download(name, mimeType, [text]);
     return true;
   },
   async shareLink(url) {
