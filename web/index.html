@@ -8,7 +8,7 @@
     />
     <meta name="color-scheme" content="light dark" />
     <title>Chess Clock</title>
-    <link rel="icon" href="data:," />
+    <link rel="icon" type="image/svg+xml" href="../assets/icon/icon.svg" />
     <link rel="stylesheet" href="./page.css" />
   </head>
   <body>

@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">ChessClockScoresheet</string>
+    <string name="app_name">Chess Clock</string>
 </resources>

@@ -1,0 +1,3 @@
+<resources>
+    <string name="app_name">Pendule d’échecs</string>
+</resources>
