@@ -10,6 +10,9 @@ const HAPTICS = {
   flag: "notificationError",
 } as const;
 
+// The app has its own switch for vibration, and at a club the phone is often on silent.
+const EVEN_ON_SILENT = { ignoreAndroidSystemSettings: true };
+
 function loadTones(): Record<Tone, Sound> {
   // The player asked for these sounds, so they ignore the silent switch, but they stop no music.
   Sound.setCategory("Playback", true);
@@ -22,7 +25,7 @@ function loadTones(): Record<Tone, Sound> {
 export function createFeedback(): Feedback {
   let tones: Record<Tone, Sound> | undefined;
   return {
-    vibrate: (kind) => trigger(HAPTICS[kind]),
+    vibrate: (kind) => trigger(HAPTICS[kind], EVEN_ON_SILENT),
     prepareTones: () => void (tones ??= loadTones()),
     play: (tone) => void tones?.[tone].play(),
   };
