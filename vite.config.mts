@@ -2,6 +2,8 @@ import { transformAsync } from "@babel/core";
 import { defineConfig, loadEnv, type Plugin } from "vite";
 import { rnw } from "vite-plugin-rnw";
 
+import { apiProxy } from "./scripts/lib/apiProxy.mts";
+
 const root = import.meta.dirname;
 const checks = { bundlerTimings: false };
 
@@ -66,8 +68,9 @@ export default defineConfig(({ mode }) => {
       exclude: ["@op-engineering/op-sqlite", "@sqlite.org/sqlite-wasm"],
     },
     worker: { format: "es", rolldownOptions: { checks } },
-    server: { host: "127.0.0.1" },
-    preview: { host: "127.0.0.1" },
+    // `pnpm web` works with `scripts/server` on its default port.
+    server: { host: "127.0.0.1", proxy: apiProxy("http://127.0.0.1:8787") },
+    preview: { host: "127.0.0.1", proxy: {} },
     build: {
       outDir: `${root}/dist/web`,
       emptyOutDir: true,
