@@ -154,10 +154,16 @@ test("the icon is 1024 pixels square and opaque, as the App Store requires", () 
   expect(header).toEqual([1024, 1024, RGB]);
 });
 
-test("the privacy manifest gives a reason for each API and tracks nobody", () => {
+test("the privacy manifest gives a reason for each API, names what a club keeps and tracks nobody", () => {
   const privacy = parse(read(APP, "PrivacyInfo.xcprivacy"));
   expect(privacy).toMatchObject({
     NSPrivacyTracking: false,
+    NSPrivacyCollectedDataTypes: ["UserID", "Name", "GameplayContent"].map(
+      (kind) => ({
+        NSPrivacyCollectedDataType: `NSPrivacyCollectedDataType${kind}`,
+        NSPrivacyCollectedDataTypeTracking: false,
+      }),
+    ),
     NSPrivacyAccessedAPITypes: [
       "FileTimestamp",
       "UserDefaults",
