@@ -34,13 +34,21 @@ export class Refusal extends Error {
   }
 }
 
-/** Names the field and its rule. valibot's own messages quote the value, which may be a password. */
-function describe(issue: v.BaseIssue<unknown>): string {
-  const field = v.getDotPath(issue);
-  if (!field) return "The body must be a JSON object.";
-  if (issue.input === undefined) return `"${field}" is missing.`;
-  const rule = [issue.type.replace(/_/g, " "), issue.expected];
-  return `"${field}" is not valid (${rule.filter(Boolean).join(" ")}).`;
+/** In place of valibot's own messages, which quote the value, and it may be a password. */
+function ruleOf({ type, input, requirement }: v.BaseIssue<unknown>): string {
+  if (input === undefined) return "is missing";
+  const rules: Record<string, string> = {
+    string: "must be a string",
+    non_empty: "must not be empty",
+    min_length: `needs at least ${requirement} characters`,
+    max_length: `is longer than ${requirement} characters`,
+    digits: "must be a whole number",
+    min_value: `must be at least ${requirement}`,
+    max_value: `must be at most ${requirement}`,
+    uuid: "must be a UUID",
+    excludes: "holds a NUL character",
+  };
+  return rules[type] ?? "is not valid";
 }
 
 /** The input as `schema` reads it, or a 400. */
@@ -48,7 +56,15 @@ export function checked<Value>(
   schema: v.GenericSchema<unknown, Value>,
   input: unknown,
 ): Value {
-  const read = v.safeParse(schema, input, { abortEarly: true });
+  const read = v.safeParse(schema, input, {
+    abortEarly: true,
+    message: ruleOf,
+  });
   if (read.success) return read.output;
-  throw new Refusal("badRequest", describe(read.issues[0]));
+  const [issue] = read.issues;
+  const field = v.getDotPath(issue);
+  throw new Refusal(
+    "badRequest",
+    field ? `"${field}" ${issue.message}.` : "The body must be a JSON object.",
+  );
 }

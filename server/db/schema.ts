@@ -93,7 +93,7 @@ export const sharedGames = pgTable(
 );
 
 export const cachedRatings = pgTable("cached_ratings", {
-  /** The site's address and the username. */
+  /** The site's format and address, and the username. */
   key: text().primaryKey(),
   /** Null for an unknown or closed account. */
   ratings: jsonb().$type<Ratings>(),

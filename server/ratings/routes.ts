@@ -48,11 +48,11 @@ export function ratingRoutes(
       const name = v.safeParse(SiteUsernameSchema, typed);
       if (!name.success) throw playerNotFound();
 
-      const { label, url, read } = reader;
+      const { label, format, url, read } = reader;
       const username = name.output;
       const { ratings, fetchedAt } = await cached(
         db,
-        `${url} ${username}`,
+        `${format} ${url} ${username}`,
         () =>
           read(username).catch(({ message }: Error) => {
             request.log.warn({ site, reason: message }, "A rating site failed");

@@ -9,7 +9,10 @@ const UsernameSchema = v.pipe(
   v.string(),
   v.transform(tidyName),
   v.maxLength(USERNAME_LENGTH.max),
-  v.check((name) => nameKey(name).length >= USERNAME_LENGTH.min),
+  v.check(
+    (name) => nameKey(name).length >= USERNAME_LENGTH.min,
+    `needs at least ${USERNAME_LENGTH.min} characters`,
+  ),
 );
 const PasswordSchema = v.pipe(
   v.string(),
