@@ -41,7 +41,9 @@ const TALLY = ["win", "draw", "loss"]
   .map((outcome) => `sum(${OUTCOME} = '${outcome}') AS ${outcome}`)
   .join();
 
-const FAMILY = "substr(openingName, 1, instr(openingName || ':', ':') - 1)";
+// "Sicilian Defense: Alapin Variation", and a few such as "London System, with Bd3".
+const FAMILY =
+  "substr(openingName, 1, instr(replace(openingName, ', with', ':') || ':', ':') - 1)";
 const YEAR_MONTH =
   "CAST(strftime('%Y%m', createdAt / 1000, 'unixepoch', 'localtime') AS INTEGER)";
 
