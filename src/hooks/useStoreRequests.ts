@@ -16,15 +16,16 @@ export function useStoreRequests() {
   const [last, setLast] = useState<Exchange | null>(null);
 
   const ask = useCallback(
-    async (request: StoreRequest) => {
+    (request: StoreRequest) => {
       const asked: Exchange = { request, answer: null };
       setLast(asked);
-      const answer = await askStore(request);
-      setLast((latest) => (latest === asked ? { request, answer } : latest));
+      void askStore(request).then((answer) =>
+        setLast((latest) => (latest === asked ? { request, answer } : latest)),
+      );
     },
     [askStore],
   );
-  useEffect(() => void ask("getStatus"), [ask]);
+  useEffect(() => ask("getStatus"), [ask]);
 
   return { last, ask };
 }
