@@ -67,7 +67,8 @@ function endingIn({ tags, moves, result }: PgnGame): Ending | null {
 
 /** A shared game as Review needs it. `sharedAt` stands in for a missing date. */
 export function clubGameOf(pgn: PgnGame, id: string, sharedAt: number): Game {
-  const day = parseISO((pgn.tags.get("Date") ?? "").replace(/\./g, "-"));
+  const date = /^\d{4}\.\d\d\.\d\d$/.exec(pgn.tags.get("Date") ?? "");
+  const day = parseISO(date?.[0].replace(/\./g, "-") ?? "");
   const game = importGame({
     id,
     createdAt: isValid(day) ? day.getTime() : sharedAt,

@@ -7,11 +7,10 @@ import { uiLanguageAtom } from "../../../atoms/settingsAtoms";
 import { formatDate } from "../../../core/i18n/dates";
 import { type RatingLink, SPEEDS } from "../../../models/RatingLink";
 import { space } from "../../../ui/spacing";
-import { useColors } from "../../../ui/theme";
+import { Note } from "./Note";
 
 export function RatingFigures({ link }: { link: RatingLink }) {
   const { t } = useTranslation();
-  const color = useColors().onSurfaceVariant;
   const language = useAtomValue(uiLanguageAtom);
   const { site, username, ratings, fetchedAt } = link;
   const played = SPEEDS.filter((speed) => speed in ratings);
@@ -20,26 +19,22 @@ export function RatingFigures({ link }: { link: RatingLink }) {
       <View style={styles.figures} testID={`rating-figures-${site}`}>
         {played.map((speed) => (
           <View key={speed} accessible>
-            <Text variant="labelLarge" style={{ color }}>
+            <Note>
               {speed === "correspondence"
                 ? t("ratings.correspondence")
                 : t(`category.${speed}`)}
-            </Text>
+            </Note>
             <Text variant="titleLarge">{ratings[speed]}</Text>
           </View>
         ))}
-        {played.length === 0 && <Text>{t("ratings.none")}</Text>}
+        {played.length === 0 && <Note>{t("ratings.none")}</Note>}
       </View>
-      <Text
-        variant="bodyMedium"
-        style={{ color }}
-        testID={`rating-date-${site}`}
-      >
+      <Note testID={`rating-date-${site}`}>
         {t("ratings.fetched", {
           name: username,
           date: formatDate(Date.parse(fetchedAt), language, "PPp"),
         })}
-      </Text>
+      </Note>
     </>
   );
 }

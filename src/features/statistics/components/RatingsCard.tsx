@@ -1,19 +1,19 @@
-import { useAtom, useAtomValue } from "jotai";
+import { useAtomValue, useSetAtom } from "jotai";
 import { useRef } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
-import { Card, Divider, Text } from "react-native-paper";
+import { Divider } from "react-native-paper";
 
 import { ratingLinksAtom } from "../../../atoms/ratingAtoms";
 import { publicBackendAtom } from "../../../atoms/serverAtoms";
-import { space } from "../../../ui/spacing";
+import { Note } from "./Note";
 import { RatingSite } from "./RatingSite";
+import { Tile } from "./Tile";
 
-/** Calls the server only once the user touches it, so Statistics opens offline and unseen. */
+/** Calls the server only once the user touches it, so Statistics opens offline. */
 export function RatingsCard() {
   const { t } = useTranslation();
   const backend = useAtomValue(publicBackendAtom);
-  const [, write] = useAtom(ratingLinksAtom);
+  const write = useSetAtom(ratingLinksAtom);
   const asked = useRef(false);
 
   function learnLabels() {
@@ -27,18 +27,11 @@ export function RatingsCard() {
   }
 
   return (
-    <Card mode="outlined" testID="ratings-card">
-      <Card.Content style={styles.content}>
-        <Text variant="titleMedium" role="heading">
-          {t("ratings.title")}
-        </Text>
-        <Text variant="bodyMedium">{t("ratings.help")}</Text>
-        <RatingSite site="siteA" onUse={learnLabels} />
-        <Divider />
-        <RatingSite site="siteB" onUse={learnLabels} />
-      </Card.Content>
-    </Card>
+    <Tile title={t("ratings.title")} empty={false} testID="ratings-card">
+      <Note>{t("ratings.help")}</Note>
+      <RatingSite site="siteA" onUse={learnLabels} />
+      <Divider />
+      <RatingSite site="siteB" onUse={learnLabels} />
+    </Tile>
   );
 }
-
-const styles = StyleSheet.create({ content: { gap: space.md } });
