@@ -1,1 +1,5 @@
-export const EngineHost = () => null;
+import { useAtomValue } from "jotai";
+
+import { engineViewAtom } from "../atoms/engineAtoms";
+
+export const EngineHost = () => useAtomValue(engineViewAtom);

@@ -1,0 +1,5 @@
+import { atomWithLazy } from "jotai/utils";
+
+import { createSpeaker } from "../core/platform/speech";
+
+export const speakerAtom = atomWithLazy(createSpeaker);
