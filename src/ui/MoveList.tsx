@@ -1,5 +1,6 @@
 import { useAtomValue } from "jotai";
 import { type ComponentRef, memo, useEffect, useRef } from "react";
+import { useTranslation } from "react-i18next";
 import {
   Pressable,
   ScrollView,
@@ -12,10 +13,12 @@ import {
 } from "react-native";
 
 import { notationLanguageAtom } from "../atoms/settingsAtoms";
+import { MARK_SYMBOLS, markOf } from "../core/analysis/marks";
 import { formatClock } from "../core/clock/format";
 import { localizeSan, numberedMove } from "../core/notation/notation";
 import type { Move } from "../models/Game";
 import { moveNumber } from "../models/Side";
+import { MARK_COLORS } from "./markColors";
 import { space, TOUCH_TARGET } from "./spacing";
 import { FONT, useColors } from "./theme";
 
@@ -39,10 +42,13 @@ interface CellProps extends Pick<Props, "onSelect" | "testID"> {
 const Cell = memo(({ move, index, selected, onSelect, testID }: CellProps) => {
   const colors = useColors();
   const language = useAtomValue(notationLanguageAtom);
+  const { t } = useTranslation();
+  const mark = markOf(move);
+  const name = numberedMove(index, move.san, language);
   return (
     <Pressable
       role="button"
-      aria-label={numberedMove(index, move.san, language)}
+      aria-label={mark ? `${name}, ${t(`mark.${mark}`)}` : name}
       aria-selected={selected}
       onPress={() => onSelect(index)}
       style={({ pressed }) => [
@@ -51,8 +57,15 @@ const Cell = memo(({ move, index, selected, onSelect, testID }: CellProps) => {
       ]}
       testID={`${testID}-${index + 1}`}
     >
-      <Text numberOfLines={1} style={[styles.san, { color: colors.onSurface }]}>
+      <Text
+        numberOfLines={1}
+        style={[
+          styles.san,
+          { color: colors[mark ? MARK_COLORS[mark] : "onSurface"] },
+        ]}
+      >
         {localizeSan(move.san, language)}
+        {mark && MARK_SYMBOLS[mark]}
       </Text>
       {move.clockAfterMs !== null && (
         <Text

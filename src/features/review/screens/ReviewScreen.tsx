@@ -1,1 +1,21 @@
-export const ReviewScreen = () => null;
+import { useRoute } from "@react-navigation/native";
+
+import { LoadedGame } from "../../../ui/Loaded";
+import type { ScreenProps } from "../../../ui/routes";
+import { GameReplay } from "../components/GameReplay";
+import { UnrecordedGame } from "../components/UnrecordedGame";
+
+export function ReviewScreen() {
+  const { gameId } = useRoute<ScreenProps<"Review">["route"]>().params;
+  return (
+    <LoadedGame id={gameId}>
+      {(game) =>
+        game.moves.length > 0 ? (
+          <GameReplay key={game.id} game={game} />
+        ) : (
+          <UnrecordedGame game={game} />
+        )
+      }
+    </LoadedGame>
+  );
+}
