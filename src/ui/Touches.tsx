@@ -1,10 +1,19 @@
-import { type ReactElement, useLayoutEffect, useMemo, useRef } from "react";
+import {
+  cloneElement,
+  type ReactElement,
+  type RefAttributes,
+  useLayoutEffect,
+  useMemo,
+  useRef,
+} from "react";
 import type { ViewProps } from "react-native";
 import {
   GestureDetector,
   type GestureTouchEvent,
   usePanGesture,
 } from "react-native-gesture-handler";
+
+import { stopGhostClicks } from "../core/platform/ghostClicks";
 
 /** A finger, in the view's own coordinates even when the view is turned. */
 export interface Finger {
@@ -21,7 +30,7 @@ interface Handlers {
 }
 
 interface Props extends Handlers {
-  children: ReactElement;
+  children: ReactElement<ViewProps & RefAttributes<unknown>>;
   /** Lets a vertical drag scroll the list that the view is in. */
   scrolls?: boolean;
 }
@@ -55,22 +64,18 @@ export function Touches({ children, scrolls, ...handlers }: Props) {
       gesture={usePanGesture(config)}
       touchAction={scrolls ? "pan-y" : "none"}
     >
-      {children}
+      {cloneElement(children, { ref: stopGhostClicks, collapsable: false })}
     </GestureDetector>
   );
 }
 
 const ACTIVATE = [{ name: "activate" }];
 
-/** What makes a view under `Touches` a button for screen readers and keyboards. */
+/** What makes a view under `Touches` a button for screen readers. gesture-handler turns Enter into a touch by itself. */
 export const asButton = (label: string, activate: () => void): ViewProps => ({
   accessible: true,
   role: "button",
   "aria-label": label,
   accessibilityActions: ACTIVATE,
   onAccessibilityAction: activate,
-  onClick: ({ nativeEvent }) => {
-    // A click that no pointer made; a touch has already been handled.
-    if ("detail" in nativeEvent && nativeEvent.detail === 0) activate();
-  },
 });

@@ -146,7 +146,7 @@ export function MoveEntry(props: Props) {
   return (
     <View style={{ width: size, height: size }}>
       <Touches onDown={onDown} onMove={onDrag} onUp={onUp} onCancel={release}>
-        <View collapsable={false}>
+        <View>
           <Board
             {...board}
             selection={draft?.selection}

@@ -76,8 +76,8 @@ export const ClockFace = memo(({ side, rect, onPress }: Props) => {
     ? 12
     : Math.round(Math.min(28, Math.max(14, rect.height / 16)));
   const line = Math.ceil(size * 1.4);
-  const padding = narrow ? space.xs : Math.max(space.sm, size / 2);
-  const digitsHeight = rect.height - 2 * BORDER - (narrow ? 5 : 2) * line;
+  const padding = narrow ? 6 : Math.max(space.md, size * 0.7);
+  const digitsHeight = rect.height - 2 * space.xs - (narrow ? 5 : 2) * line;
   const label = t(running ? "game.clockRunning" : "game.clockStopped", {
     name,
   });
@@ -87,68 +87,64 @@ export const ClockFace = memo(({ side, rect, onPress }: Props) => {
       <View
         {...asButton(label, onPress)}
         aria-selected={running}
-        style={[
-          styles.face,
-          rect,
-          {
-            backgroundColor,
-            borderColor: backgroundColor,
-            paddingHorizontal: padding,
-          },
-        ]}
+        style={[styles.button, rect]}
         testID={`clock-${side}`}
       >
-        <View style={[styles.line, { height: line }]}>
-          <SideDisc side={side} size={size - 2} />
-          <Label bold {...{ color, size }} style={styles.grow}>
-            {name}
-          </Label>
-          {!narrow && (
-            <>
-              <Hint {...{ side, color, size }} lines={1} />
-              <View style={!running && styles.hidden}>
-                <Icon source="play" size={size + 4} color={color} />
-              </View>
-            </>
-          )}
-        </View>
-        {narrow && (
-          <View style={[styles.centre, { height: 2 * line }]}>
-            <Hint {...{ side, color, size }} lines={2} />
-          </View>
-        )}
-        <View style={[styles.centre, { height: digitsHeight }]}>
-          <Digits
-            {...{ side, color }}
-            width={rect.width - 2 * (padding + BORDER)}
-            height={digitsHeight}
-            testID={`time-${side}`}
-          />
-        </View>
-        <View style={narrow ? styles.centre : styles.line}>
-          <Label {...{ color, size }} style={!narrow && styles.grow}>
-            {t("game.move", { move })}
-          </Label>
+        {/* Inside the button, whose own corners stay square so that they press too. */}
+        <View
+          style={[styles.face, { backgroundColor, paddingHorizontal: padding }]}
+        >
           <View style={[styles.line, { height: line }]}>
-            <SideDisc side={otherSide(side)} size={size - 4} />
+            <SideDisc side={side} size={size - 2} />
+            <Label bold {...{ color, size }} style={styles.grow}>
+              {name}
+            </Label>
+            {!narrow && (
+              <>
+                <Hint {...{ side, color, size }} lines={1} />
+                <View style={!running && styles.hidden}>
+                  <Icon source="play" size={size + 4} color={color} />
+                </View>
+              </>
+            )}
+          </View>
+          {narrow && (
+            <View style={[styles.centre, { height: 2 * line }]}>
+              <Hint {...{ side, color, size }} lines={2} />
+            </View>
+          )}
+          <View style={[styles.centre, { height: digitsHeight }]}>
             <Digits
-              side={otherSide(side)}
-              color={color}
-              width={size * 4}
-              height={size * 0.9}
+              {...{ side, color }}
+              width={rect.width - 2 * padding}
+              height={digitsHeight}
+              testID={`time-${side}`}
             />
           </View>
-        </View>
-        <View style={[styles.lever, running && { backgroundColor: color }]} />
+          <View style={narrow ? styles.centre : styles.line}>
+            <Label {...{ color, size }} style={!narrow && styles.grow}>
+              {t("game.move", { move })}
+            </Label>
+            <View style={[styles.line, { height: line }]}>
+              <SideDisc side={otherSide(side)} size={size - 4} />
+              <Digits
+                side={otherSide(side)}
+                color={color}
+                width={size * 4}
+                height={size * 0.9}
+              />
+            </View>
+          </View>
+          <View style={[styles.lever, running && { backgroundColor: color }]} />
+        </View>{" "}
       </View>
     </Touches>
   );
 });
 
-const BORDER = 4;
-
 const styles = StyleSheet.create({
-  face: { position: "absolute", borderRadius: corner.lg, borderWidth: BORDER },
+  button: { position: "absolute" },
+  face: { flex: 1, borderRadius: corner.lg, paddingVertical: space.xs },
   line: { flexDirection: "row", alignItems: "center", gap: space.xs },
   centre: { alignItems: "center", justifyContent: "center" },
   grow: { flex: 1 },
@@ -157,9 +153,9 @@ const styles = StyleSheet.create({
   // A bar on the running face, so that the turn does not rest on colour alone.
   lever: {
     position: "absolute",
-    bottom: -BORDER,
+    bottom: 0,
     left: "30%",
     right: "30%",
-    height: BORDER,
+    height: 3,
   },
 });

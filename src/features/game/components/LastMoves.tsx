@@ -68,11 +68,7 @@ export const LastMoves = memo(
           if (index === touched.current && moves[index]) onSelect(index);
         }}
       >
-        <View
-          style={[styles.list, { height }]}
-          collapsable={false}
-          testID={`moves-${side}`}
-        >
+        <View style={[styles.list, { height }]} testID={`moves-${side}`}>
           {/* The sheet slides up under the window, so a new move renders one line, not all of them. */}
           <View style={{ top: -first * LINE, height: moves.length * LINE }}>
             {moves.slice(first).map(({ san }, offset) => {
