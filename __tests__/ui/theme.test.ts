@@ -42,9 +42,10 @@ describe.each([
   );
 });
 
-test("board coordinates meet AA on both squares", () => {
+test("board coordinates meet AA on every square", () => {
   const { coordinate, light, dark } = BOARD_COLORS;
+  const squares = [...Object.values(light), ...Object.values(dark)];
   expect(
-    Math.min(contrast(coordinate, light), contrast(coordinate, dark)),
-  ).toBeGreaterThanOrEqual(4.5);
+    squares.filter((square) => contrast(coordinate, square) < 4.5),
+  ).toEqual([]);
 });

@@ -13,7 +13,7 @@ export function generate(): Record<string, string> {
       const shapes = group.replace(/\sid="[^"]*"/g, "").replace(/\s+/g, " ");
       return [
         colour === "w" ? role.toUpperCase() : role,
-        `<svg viewBox="0 0 40 40">${shapes.replace(/> /g, ">")}</svg>`,
+        `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 40 40">${shapes.replace(/> /g, ">")}</svg>`,
       ];
     }),
   );

@@ -1,7 +1,8 @@
-import { type ComponentProps, memo } from "react";
+import { memo, useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { CONTAINED, UNLAYERED } from "../../core/platform/drawing";
 import {
   pieceOf,
   placementOf,
@@ -13,7 +14,13 @@ import {
 import type { Selection } from "../../core/scoresheet/tap";
 import type { Move } from "../../models/Game";
 import { Arrows } from "./Arrows";
-import { BoardSquare, type Tint } from "./BoardSquare";
+import {
+  BoardSquare,
+  type SquareProps,
+  squareWords,
+  type Tint,
+} from "./BoardSquare";
+import { Coordinates } from "./Coordinates";
 import type { BoardView } from "./geometry";
 import { Pieces } from "./Pieces";
 
@@ -31,26 +38,24 @@ export interface BoardProps extends BoardView {
 
 interface Props extends BoardProps {
   selection?: Selection | null;
-  /** For screen readers and keyboards. Must be a stable function. */
+  /** For screen readers. Must be a stable function. */
   onActivate?(square: Square): void;
 }
 
-type Cell = ComponentProps<typeof BoardSquare>;
-
 const EIGHT = [0, 1, 2, 3, 4, 5, 6, 7];
 
-const sameCell = (a: Cell, b: Cell | undefined) =>
+const sameCell = (a: SquareProps, b: SquareProps | undefined) =>
   a.square === b?.square &&
   a.piece === b.piece &&
   a.tint === b.tint &&
   a.target === b.target &&
   a.boardId === b.boardId &&
   a.onActivate === b.onActivate &&
-  a.t === b.t;
+  a.words === b.words;
 
 // A tap changes two or three rows, and React then skips the others whole.
 const Row = memo(
-  ({ cells }: { cells: Cell[] }) => (
+  ({ cells }: { cells: SquareProps[] }) => (
     <View style={styles.row}>
       {cells.map((cell) => (
         <BoardSquare key={cell.square} {...cell} />
@@ -64,19 +69,20 @@ const Row = memo(
 export const Board = memo((props: Props) => {
   const { fen, lastMove, arrows, selection, size, orientation } = props;
   const { t } = useTranslation();
+  const words = useMemo(() => squareWords(t), [t]);
   const placement = placementOf(fen);
   const last = lastMove && splitUci(lastMove.uci);
   const checked =
     lastMove && /[+#]$/.test(lastMove.san) && pieceOf(turnOf(fen), "k");
 
-  function cellAt(column: number, row: number): Cell {
+  function cellAt(column: number, row: number): SquareProps {
     const square = (
       orientation === "white"
         ? squareAt(column, 7 - row)
         : squareAt(7 - column, row)
     ) as Square;
     const piece = placement.get(square);
-    let tint: Tint | undefined;
+    let tint: Tint = "plain";
     if (square === selection?.from) tint = "selected";
     else if (piece && piece === checked) tint = "check";
     else if (square === last?.from || square === last?.to) tint = "lastMove";
@@ -85,23 +91,25 @@ export const Board = memo((props: Props) => {
       piece,
       tint,
       target: !!selection?.targets.includes(square),
-      showsFile: row === 7,
-      showsRank: column === 0,
       boardId: props.id,
       onActivate: props.onActivate,
-      t,
+      words,
     };
   }
 
   return (
-    <View style={{ width: size, height: size }}>
+    <View style={[styles.board, { width: size, height: size }]}>
       {EIGHT.map((row) => (
         <Row key={row} cells={EIGHT.map((column) => cellAt(column, row))} />
       ))}
+      <Coordinates {...{ size, orientation }} />
       <Pieces {...{ fen, size, orientation }} animated={!!props.animated} />
       {!!arrows?.length && <Arrows {...{ arrows, size, orientation }} />}
     </View>
   );
 });
 
-const styles = StyleSheet.create({ row: { flex: 1, flexDirection: "row" } });
+const styles = StyleSheet.create({
+  board: CONTAINED,
+  row: { ...UNLAYERED, flex: 1, flexDirection: "row" },
+});

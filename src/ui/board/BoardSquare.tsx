@@ -1,7 +1,8 @@
 import type { TFunction } from "i18next";
 import { memo } from "react";
-import { StyleSheet, Text, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
+import { UNLAYERED } from "../../core/platform/drawing";
 import {
   isLightSquare,
   ownerOf,
@@ -9,32 +10,47 @@ import {
   roleOf,
   type Square,
 } from "../../core/scoresheet/placement";
-import { BOARD_COLORS, FONT } from "../theme";
+import { BOARD_COLORS } from "../theme";
 import { asButton } from "../Touches";
 
-export type Tint = "lastMove" | "selected" | "check";
+export type Tint = "plain" | "lastMove" | "selected" | "check";
 
-interface Props {
+/** The words for screen readers, looked up once and not at each move. */
+export const squareWords = (t: TFunction) => {
+  const pieces = new Map<PieceCode, string>();
+  return {
+    target: t("board.target"),
+    tints: {
+      plain: "",
+      lastMove: "",
+      selected: t("board.selected"),
+      check: t("board.check"),
+    },
+    piece(code: PieceCode) {
+      if (!pieces.has(code))
+        pieces.set(code, t(`piece.${ownerOf(code)}.${roleOf(code)}`));
+      return pieces.get(code);
+    },
+  };
+};
+
+export interface SquareProps {
   square: Square;
   piece: PieceCode | undefined;
-  tint: Tint | undefined;
+  tint: Tint;
   target: boolean;
-  /** The edge labels that this square carries. */
-  showsFile: boolean;
-  showsRank: boolean;
   boardId: string;
   onActivate: ((square: Square) => void) | undefined;
-  t: TFunction;
+  words: ReturnType<typeof squareWords>;
 }
 
-export const BoardSquare = memo((props: Props) => {
-  const { square, piece, tint, target, boardId, onActivate, t } = props;
+export const BoardSquare = memo((props: SquareProps) => {
+  const { square, piece, tint, target, boardId, onActivate, words } = props;
   const label = [
     square,
-    piece && t(`piece.${ownerOf(piece)}.${roleOf(piece)}`),
-    target && t("board.target"),
-    tint === "selected" && t("board.selected"),
-    tint === "check" && t("board.check"),
+    piece && words.piece(piece),
+    target && words.target,
+    words.tints[tint],
   ]
     .filter(Boolean)
     .join(", ");
@@ -44,20 +60,9 @@ export const BoardSquare = memo((props: Props) => {
       {...(onActivate
         ? asButton(label, () => onActivate(square))
         : { accessible: true, role: "img", "aria-label": label })}
-      style={isLightSquare(square) ? styles.light : styles.dark}
+      style={(isLightSquare(square) ? lightSquares : darkSquares)[tint]}
       testID={`square-${boardId}-${square}`}
     >
-      {tint && <View style={styles[tint]} />}
-      {props.showsRank && (
-        <Text allowFontScaling={false} style={styles.rank}>
-          {square[1]}
-        </Text>
-      )}
-      {props.showsFile && (
-        <Text allowFontScaling={false} style={styles.file}>
-          {square[0]}
-        </Text>
-      )}
       {target && (
         <View style={piece ? styles.capture : styles.dot} testID="target" />
       )}
@@ -65,39 +70,38 @@ export const BoardSquare = memo((props: Props) => {
   );
 });
 
-const cell = {
-  flex: 1,
-  alignItems: "center",
-  justifyContent: "center",
-} as const;
-const wash = (backgroundColor: string) => ({
-  ...StyleSheet.absoluteFill,
-  backgroundColor,
-});
-const coordinate = {
-  position: "absolute",
-  fontFamily: FONT.bold,
-  fontSize: 9,
-  lineHeight: 11,
-  color: BOARD_COLORS.coordinate,
-} as const;
+function squaresIn(colors: Record<Tint, string>) {
+  const square = (backgroundColor: string) =>
+    ({
+      ...UNLAYERED,
+      flex: 1,
+      alignItems: "center",
+      justifyContent: "center",
+      backgroundColor,
+    }) as const;
+  return StyleSheet.create({
+    plain: square(colors.plain),
+    lastMove: square(colors.lastMove),
+    selected: square(colors.selected),
+    check: square(colors.check),
+  });
+}
+
+const lightSquares = squaresIn(BOARD_COLORS.light);
+const darkSquares = squaresIn(BOARD_COLORS.dark);
 
 const styles = StyleSheet.create({
-  light: { ...cell, backgroundColor: BOARD_COLORS.light },
-  dark: { ...cell, backgroundColor: BOARD_COLORS.dark },
-  lastMove: wash(BOARD_COLORS.lastMove),
-  selected: wash(BOARD_COLORS.selected),
-  check: wash(BOARD_COLORS.check),
-  rank: { ...coordinate, top: 0, left: 1 },
-  file: { ...coordinate, bottom: 0, right: 1 },
   dot: {
+    ...UNLAYERED,
     width: "36%",
     height: "36%",
     borderRadius: 99,
     backgroundColor: BOARD_COLORS.target,
   },
   capture: {
-    ...StyleSheet.absoluteFill,
+    ...UNLAYERED,
+    width: "100%",
+    height: "100%",
     borderWidth: 4,
     borderColor: BOARD_COLORS.target,
   },
