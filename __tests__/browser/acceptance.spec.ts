@@ -1,8 +1,5 @@
+import { BARE_BLACK_KING } from "../support/lines";
 import { expect, test } from "./support/fixtures";
-
-// A quick way to leave Black with a bare king, with White to move.
-const BARE_BLACK_KING =
-  "e4 d5 exd5 Qxd5 Bd3 Qxa2 Bxh7 Qxb1 Bxg8 Qxc2 Bxf7+ Kxf7 Rxa7 Qxc1 Rxb7 Rxh2 Rxb8 Rxg2 Qxc1 Rxg1+ Rxg1 Rxb8 Qxc7 Rxb2 Qxc8 Rxd2 Qxf8+ Kxf8 Rxg7 Rxf2 Rxe7 Re2+ Rxe2 Kg8";
 
 test("1: a fresh install shows an empty list and 20 free games", async ({
   phone,

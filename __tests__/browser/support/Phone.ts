@@ -17,6 +17,8 @@ export interface Setup {
   black?: string;
   /** More test ids to tap before Start. */
   taps?: string[];
+  /** Text to type, by the field's test id. */
+  fill?: Record<string, string>;
 }
 
 /** Drives the browser build by touch, as a player would. */
@@ -95,10 +97,13 @@ export class Phone {
     white,
     black,
     taps = [],
+    fill = {},
   }: Setup = {}) {
     await this.tap("home-new-game", control, ...taps);
     if (white !== undefined) await this.id("name-white").fill(white);
     if (black !== undefined) await this.id("name-black").fill(black);
+    for (const [field, text] of Object.entries(fill))
+      await this.id(field).fill(text);
     await this.tap("setup-start");
     await this.id("clock-white").waitFor();
     this.line = [];
