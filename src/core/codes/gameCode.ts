@@ -9,6 +9,7 @@ import { MOVES } from "./codeMoves";
 import { type PlyTime, readTimes, type Unit, writeTimes } from "./codeTimes";
 import { crc32 } from "./crc32";
 import { endingFits, factsOf, FactsSchema } from "./gameFacts";
+import { isInvite } from "./invite";
 
 const PREFIX = "CCS-GAME:";
 const VERSION = 1;
@@ -85,11 +86,12 @@ const refuse = (problem: CodeProblem) => ({ ok: false, problem }) as const;
 /** The game as its sender has it: `userColor` is the sender's side. */
 export function parseGameCode(scanned: string): Parsed<Game, CodeProblem> {
   const text = scanned.trim().toUpperCase();
-  if (text.startsWith("CCS-CLUB:")) return refuse("invitation");
+  if (isInvite(text)) return refuse("invitation");
   if (!text.startsWith(PREFIX)) return refuse("foreign");
   const [head, version] = /^[^:]*:(\d+):/.exec(text) ?? [];
   if (Number(version) > VERSION) return refuse("newer");
-  if (!head || text.length > MAX_CODE_LENGTH) return refuse("damaged");
+  if (!head || Number(version) < VERSION || text.length > MAX_CODE_LENGTH)
+    return refuse("damaged");
   const body = text.slice(0, -CHECKSUM_DIGITS);
   if (text !== body + checksumOf(body)) return refuse("damaged");
   try {
