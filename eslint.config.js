@@ -68,6 +68,14 @@ module.exports = [
       "ft-flow/use-flow-type": "off",
       "import-x/no-cycle": ["error", { ignoreExternal: true }],
       "import-x/no-restricted-paths": ["error", { zones }],
+      "no-restricted-syntax": [
+        "error",
+        {
+          selector:
+            'JSXElement[openingElement.name.name="View"] > JSXExpressionContainer > Literal[raw=/^"/]',
+          message: "A browser shows text outside <Text>, but a phone throws.",
+        },
+      ],
       "no-void": "off",
       "react/no-unstable-nested-components": ["error", { allowAsProps: true }],
       "react/react-in-jsx-scope": "off",

@@ -70,6 +70,7 @@ export const Bar = memo(({ near, panel, boards, onToggleBoard }: Props) => {
           tone="plain"
           label={t("common.home")}
           onPress={() => show({ side: near, kind: "leave" })}
+          style={styles.flank}
           testID="game-home"
         />
         <Key
@@ -85,7 +86,7 @@ export const Bar = memo(({ near, panel, boards, onToggleBoard }: Props) => {
           style={styles.pause}
           testID={paused ? "game-resume" : "game-pause"}
         />
-        <View style={styles.status} aria-live="polite">
+        <View style={styles.flank} aria-live="polite">
           {saveFailing && (
             <Label
               bold
@@ -116,5 +117,5 @@ const styles = StyleSheet.create({
   turned: { transform: [{ rotate: "180deg" }] },
   wide: { paddingHorizontal: space.md },
   pause: { width: 80 },
-  status: { width: 56 },
+  flank: { width: 56 },
 });

@@ -136,7 +136,7 @@ export const ClockFace = memo(({ side, rect, onPress }: Props) => {
             </View>
           </View>
           <View style={[styles.lever, running && { backgroundColor: color }]} />
-        </View>{" "}
+        </View>
       </View>
     </Touches>
   );

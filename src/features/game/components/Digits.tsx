@@ -1,5 +1,5 @@
 import { memo } from "react";
-import { StyleSheet, Text } from "react-native";
+import { StyleSheet, Text, View } from "react-native";
 
 import { remainingMs } from "../../../core/clock/clock";
 import { formatClock } from "../../../core/clock/format";
@@ -23,20 +23,31 @@ export const Digits = memo(({ side, width, height, color, testID }: Props) => {
     formatClock(remainingMs(game, side, now)),
   );
   const fontSize = digitSize(reading, width, height);
+  // iOS cuts the top off a line that is shorter than the font's own, so the line stays whole and its box trims it.
+  const lineHeight = Math.ceil(fontSize * 1.43);
   return (
-    <Text
-      role="timer"
-      allowFontScaling={false}
-      style={[styles.digits, { color, fontSize, lineHeight: fontSize }]}
+    <View
+      style={[styles.box, { height: Math.min(height, fontSize) }]}
       testID={testID}
     >
-      {reading}
-    </Text>
+      <Text
+        role="timer"
+        allowFontScaling={false}
+        style={[
+          styles.digits,
+          { color, fontSize, lineHeight, height: lineHeight },
+        ]}
+      >
+        {reading}
+      </Text>
+    </View>
   );
 });
 
 const styles = StyleSheet.create({
+  box: { justifyContent: "center", overflow: "hidden" },
   digits: {
+    flexShrink: 0,
     fontFamily: FONT.bold,
     fontVariant: ["tabular-nums"],
     includeFontPadding: false,

@@ -16,7 +16,7 @@ export const Label = ({ color, size = 14, bold, style, ...text }: Props) => (
     {...text}
     style={[
       bold ? styles.bold : styles.regular,
-      { color, fontSize: size, lineHeight: Math.round(size * 1.2) },
+      { color, fontSize: size, lineHeight: Math.round(size * 1.3) },
       style,
     ]}
   />

@@ -21,6 +21,7 @@ export interface HalfLayout {
 const GAP = 4;
 const PROMPT = 26;
 const FOOTER = 52;
+const NOTES_WIDTH = 140;
 const LEAST_COLUMN = 92;
 const LEAST_CLOCK_HEIGHT = 92;
 /** Below 33 dp squares, the board is better off beside the clock. */
@@ -57,11 +58,18 @@ function sideBySide(width: number, height: number): HalfLayout {
   const size = wholeSquares(Math.min(height - PROMPT, widest));
   const column = size + GAP;
   const split = Math.round(height * 0.44);
+  // A tablet on its side has room for the moves in a column of their own.
+  const ownColumn = width - column >= 4 * NOTES_WIDTH;
+  const notesEnd = column + NOTES_WIDTH;
   return {
     prompt: rect(0, 0, size, height - size),
     board: rect(0, height - size, size, height),
-    notes: rect(column, 0, width - GAP, split),
-    clock: rect(column, split + GAP, width - GAP, height - GAP),
+    notes: ownColumn
+      ? rect(column, 0, notesEnd, height)
+      : rect(column, 0, width - GAP, split),
+    clock: ownColumn
+      ? rect(notesEnd + GAP, GAP, width - GAP, height - GAP)
+      : rect(column, split + GAP, width - GAP, height - GAP),
     panel: rect(0, 0, size, height),
   };
 }

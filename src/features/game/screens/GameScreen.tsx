@@ -98,6 +98,7 @@ export function GameScreen({ navigation }: ScreenProps<"Game">) {
       <View
         style={styles.table}
         onLayout={(event) => setArea(event.nativeEvent.layout)}
+        testID="game-table"
       >
         {area && (
           <TableContext value={table}>
