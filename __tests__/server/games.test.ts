@@ -26,6 +26,7 @@ for (const [kind, pgn] of Object.entries({
   "no tags and no result": "1.e4 e5 2.Nf3",
   "CRLF and a byte order mark": `\ufeff[White "Zoé"]\r\n\r\n${GAME}\r\n`,
   "comments, glyphs and variations": "1. e4! {best} e5 $1 (1... c5) 2. f4?! *",
+  "escapes and half a character": '[White "\\"\\u0000"] {\t\ud83d} e4',
   "a result and no moves": '[White "A"]\n\n1/2-1/2',
   "an absurd revision": `[GameId "abcdefgh"][Revision "99999999999"] ${GAME}`,
 })) {
@@ -90,6 +91,7 @@ test("a correction replaces its game, which an older copy or another player cann
 
   const { body } = await member.send(`POST ${games}`, { pgn: first });
   assert.deepEqual([body.whiteName, body.blackName], ['Zoé "Z"', ""]);
+  assert.equal(new Date(body.sharedAt).toISOString(), body.sharedAt);
   await member.send(`POST ${games}`, { pgn: GAME });
   const again = await member.send(`POST ${games}`, { pgn: revised(1) });
   assert.deepEqual([again.status, again.body.id], [200, body.id]);
@@ -145,7 +147,7 @@ test("a member at the limit can only correct games", async () => {
     `[GameId "abcdefgh"][Revision "${revision}"] ${GAME}`;
   await server.db.execute(sql`
     INSERT INTO shared_games (club_id, user_id, game_key, revision, white_name, black_name, result, pgn)
-    SELECT ${clubId}, ${member.id}, n, 0, '', '', '1-0', ${GAME}
+    SELECT ${clubId}, ${member.id}, n, 0, '', '', '1-0', '"e4"'
     FROM generate_series(2, ${LIMITS.gamesPerMember}::int) AS n`);
   const share = (pgn: string) => member.send(`POST ${games}`, { pgn });
   assert.equal((await share(named(0))).status, 201);

@@ -3,6 +3,7 @@ import {
   foreignKey,
   index,
   integer,
+  json,
   jsonb,
   pgTable,
   text,
@@ -73,7 +74,8 @@ export const sharedGames = pgTable(
     whiteName: text().notNull(),
     blackName: text().notNull(),
     result: text({ enum: RESULTS }).notNull(),
-    pgn: text().notNull(),
+    /** A JSON string, which a reply takes as it is: escaping would be the largest cost of a page. */
+    pgn: json().$type<string>().notNull(),
     sharedAt: instant().defaultNow(),
   },
   (table) => [

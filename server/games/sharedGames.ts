@@ -1,6 +1,5 @@
 import { and, desc, eq, lt, type SQL, sql } from "drizzle-orm";
 
-import type { GamesPage, SharedGame } from "../../src/models/Club";
 import { notInClub } from "../auth/caller";
 import { isMembership } from "../clubs/clubs";
 import { memberships, sharedGames } from "../db/schema";
@@ -9,16 +8,12 @@ import { LIMITS } from "../limits";
 import { Refusal } from "../Refusal";
 import type { ReadGame } from "./readGame";
 
-const publicGame = (row: typeof sharedGames.$inferSelect): SharedGame => ({
-  id: row.id,
-  clubId: row.clubId,
-  userId: row.userId,
-  pgn: row.pgn,
-  sharedAt: row.sharedAt.toISOString(),
-  whiteName: row.whiteName,
-  blackName: row.blackName,
-  result: row.result,
-});
+/** A `SharedGame` in JSON, made by the database so that this process need not parse and write each PGN. */
+const json = sql<string>`json_build_object(
+  'id', id, 'clubId', club_id, 'userId', user_id, 'pgn', pgn,
+  'sharedAt', to_char(shared_at AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'),
+  'whiteName', white_name, 'blackName', black_name, 'result', result
+)::text`;
 
 /** Stores a game once. A later revision takes its place and moves to the top of the list. */
 export const shareGame = (
@@ -38,9 +33,12 @@ export const shareGame = (
 
     const mine = eq(sharedGames.userId, userId);
     const same = and(mine, eq(sharedGames.gameKey, game.gameKey));
-    const [stored] = await tx.select().from(sharedGames).where(same);
+    const [stored] = await tx
+      .select({ id: sharedGames.id, revision: sharedGames.revision, json })
+      .from(sharedGames)
+      .where(same);
     if (stored && stored.revision >= game.revision) {
-      return { created: false, game: publicGame(stored) };
+      return { created: false, json: stored.json };
     }
     if (stored) await tx.delete(sharedGames).where(same);
     else if ((await tx.$count(sharedGames, mine)) >= LIMITS.gamesPerMember) {
@@ -50,8 +48,8 @@ export const shareGame = (
     const [added] = await tx
       .insert(sharedGames)
       .values({ ...game, id: stored?.id, clubId, userId })
-      .returning();
-    return { created: !stored, game: publicGame(added!) };
+      .returning({ json });
+    return { created: !stored, json: added!.json };
   });
 
 interface PageRequest {
@@ -61,11 +59,11 @@ interface PageRequest {
   limit: number;
 }
 
-/** Newest first. A page starts at a place in an index, so the last costs as little as the first. */
+/** A `GamesPage` in JSON, newest first. It starts at a place in an index, so the last page costs as little as the first. */
 export function gameLister(db: Db) {
   const prepare = (name: string, filter?: SQL) =>
     db
-      .select()
+      .select({ position: sharedGames.position, json })
       .from(sharedGames)
       .where(
         and(
@@ -88,13 +86,12 @@ export function gameLister(db: Db) {
     userId,
     cursor = Number.MAX_SAFE_INTEGER,
     limit,
-  }: PageRequest): Promise<GamesPage> => {
+  }: PageRequest): Promise<Buffer> => {
     const values = { clubId, userId, cursor, rows: limit + 1 };
     const rows = await (userId ? ofMember : ofClub).execute(values);
     const page = rows.slice(0, limit);
-    return {
-      games: page.map(publicGame),
-      next: rows.length > limit ? String(page.at(-1)?.position) : null,
-    };
+    const games = page.map((row) => row.json).join();
+    const next = rows.length > limit ? `"${page.at(-1)?.position}"` : null;
+    return Buffer.from(`{"games":[${games}],"next":${next}}`);
   };
 }

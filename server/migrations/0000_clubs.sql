@@ -39,7 +39,7 @@ CREATE TABLE "shared_games" (
 	"white_name" text NOT NULL,
 	"black_name" text NOT NULL,
 	"result" text NOT NULL,
-	"pgn" text NOT NULL,
+	"pgn" json NOT NULL,
 	"shared_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
 	CONSTRAINT "shared_games_once" UNIQUE("user_id","game_key")
 );

@@ -55,7 +55,7 @@ export const MyClubSchema = v.object({
 });
 
 export const ShareSchema = v.object({
-  // PostgreSQL's text cannot hold a NUL.
+  // No text file holds a NUL, and PostgreSQL cannot read one back as text.
   pgn: v.pipe(v.string(), v.maxLength(MAX_PGN), v.excludes("\0")),
 });
 
