@@ -15,8 +15,10 @@ import { useMyClub } from "../hooks/useMyClub";
 function MyClub() {
   const { membership, busy, problem, retry, refresh, change } = useMyClub();
   return (
-    <>
-      <ServerProblem problem={problem} onRetry={retry} />
+    <Page
+      footer={problem && <ServerProblem problem={problem} onRetry={retry} />}
+      testID="club-screen"
+    >
       {membership === undefined && !problem && <Spinner />}
       {membership === null && <NoClub busy={busy} onChange={change} />}
       {membership && (
@@ -27,7 +29,7 @@ function MyClub() {
           onChange={change}
         />
       )}
-    </>
+    </Page>
   );
 }
 
@@ -36,22 +38,17 @@ export function ClubScreen() {
   const { t } = useTranslation();
   const session = useAtomValue(sessionAtom);
   if (session === undefined) return <Spinner />;
+  if (session) return <MyClub />;
   return (
     <Page testID="club-screen">
-      {session ? (
-        <MyClub />
-      ) : (
-        <>
-          <EmptyState icon="account-group-outline" message={t("club.signIn")} />
-          <Button
-            mode="contained"
-            onPress={() => stack.navigate("Account")}
-            testID="club-sign-in"
-          >
-            {t("account.signIn")}
-          </Button>
-        </>
-      )}
+      <EmptyState icon="account-group-outline" message={t("club.signIn")} />
+      <Button
+        mode="contained"
+        onPress={() => stack.navigate("Account")}
+        testID="club-sign-in"
+      >
+        {t("account.signIn")}
+      </Button>
     </Page>
   );
 }
