@@ -8,5 +8,8 @@ void runUntilStopped("The app", async () => {
     ...process.env,
     PORT: process.env.PORT || "8080",
   });
-  return serveApp(config, await openStore(config));
+  const running = await serveApp(config, await openStore(config));
+  // Vite's own handler would exit before the database has closed.
+  process.removeAllListeners("SIGTERM");
+  return running;
 });

@@ -7,6 +7,7 @@ import {
   test,
   uniqueName,
 } from "./support/backend";
+import { chooseFile } from "./support/files";
 import type { Phone } from "./support/Phone";
 import { seedGames } from "./support/seed";
 
@@ -38,7 +39,7 @@ test("a coach and a member go from sign-up to reviewing a shared game", async ({
 }) => {
   await signUp(coach, "Coach");
   await createClub(coach);
-  const buffer = await coach.id("club-invite-qr").screenshot();
+  const invite = await coach.id("club-invite-qr").screenshot();
 
   const member = await otherPhone();
   await member.startGame({ white: "Zoé", black: "Marco" });
@@ -46,11 +47,7 @@ test("a coach and a member go from sign-up to reviewing a shared game", async ({
   await member.tap("end-home");
   const name = await signUp(member, "Zoé");
   await member.tap("club-join");
-  const [chooser] = await Promise.all([
-    member.page.waitForEvent("filechooser"),
-    member.tap("scan-picture"),
-  ]);
-  await chooser.setFiles({ name: "invite.png", mimeType: "image/png", buffer });
+  await chooseFile(member, "scan-picture", invite);
   await expect(member.id("club-title")).toHaveText("Rook and Pawn");
   for (let time = 0; time < 2; time++) {
     await member.tap("club-share", "share-game");
