@@ -2,15 +2,13 @@ import { readFileSync } from "node:fs";
 
 import { prepareZXingModule, writeBarcode } from "zxing-wasm/writer";
 
-import { BackupWriter } from "../../src/core/codes/backupFile";
-import { gameOf } from "../../src/core/codes/backupGame";
 import { makeGameCode } from "../../src/core/codes/gameCode";
-import { makePgn } from "../../src/core/pgn/makePgn";
 import { finishedGame } from "../support/games";
 import { longGame } from "../support/longGame";
 import { chooseFile } from "./support/files";
 import { expect, test } from "./support/fixtures";
 import type { Phone } from "./support/Phone";
+import { seedGames } from "./support/seed";
 
 prepareZXingModule({
   overrides: {
@@ -27,8 +25,6 @@ async function pictureOf(text: string) {
 
 const scan = (phone: Phone, picture: Buffer) =>
   chooseFile(phone, "scan-picture", picture);
-
-const movetextOf = (pgn: string) => pgn.split("\n\n")[1];
 
 const game = finishedGame("e4 c5", { whiteName: "Ana", blackName: "Ben" });
 
@@ -71,32 +67,21 @@ test("a 600-ply game decodes from a screenshot, in the dark theme, with every cl
   phone,
   otherPhone,
 }) => {
-  const writer = new BackupWriter();
-  writer.add([longGame(600).send({ type: "pause" }).game]);
-  const records = {
-    opponents: [],
-    controls: [],
-    lessons: [],
-    countedGames: [],
-  };
+  const long = longGame(600).send({ type: "resign", side: "white" }).game;
+  await seedGames(phone.page, [long]);
   await phone.page.emulateMedia({ colorScheme: "dark" });
-  await phone.tap("home-menu", "menu-settings", "settings-backup");
-  const backup = Buffer.from(writer.finish(records).join(""));
-  await chooseFile(phone, "backup-restore", backup);
-  await phone.id("backup-outcome").waitFor();
-  await phone.tap("back", "back", "home-resume");
-  await phone.resign("white");
-  await expect(phone.id("end-qr")).toBeInViewport({ ratio: 1 });
+  await phone.tap("game-row");
+  const sent = await phone.download("review-export");
+  expect(sent.text.match(/%clk/g)).toHaveLength(600);
+  await phone.tap("review-code");
+  await expect(phone.id("review-qr")).toBeInViewport({ ratio: 1 });
+  await expect(phone.id("modal-surface")).toHaveCSS("opacity", "1");
 
   const other = await otherPhone();
   await other.tap("home-menu", "menu-scan");
   await scan(other, await phone.page.screenshot());
-  await expect(other.id("scan-message")).toHaveText("Added to your games.");
-  await other.tap("back", "home-menu", "menu-settings", "settings-backup");
-  const [entry] = JSON.parse((await other.download("backup-save")).text).games;
-  const sent = (await phone.download("end-export")).text;
-  expect(sent.match(/%clk/g)).toHaveLength(600);
-  expect(movetextOf(makePgn(gameOf(entry)!))).toBe(movetextOf(sent));
+  await other.tap("game-row");
+  expect((await other.download("review-export")).text).toBe(sent.text);
 });
 
 test("a code from a device without a side asks for one", async ({ phone }) => {

@@ -18,7 +18,8 @@ export function HandoverCode({ game, testID }: { game: Game; testID: string }) {
   const { t } = useTranslation();
   const color = useColors().onSurfaceVariant;
   const frame = useCodeFrame();
-  if (isInProgress(game)) return null;
+  // A club member's game is only on loan, under an id that no code can hold.
+  if (isInProgress(game) || game.importedFrom === "club") return null;
   return (
     <View style={styles.column}>
       <Suspense fallback={<View style={frame} />}>

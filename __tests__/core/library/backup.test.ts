@@ -271,6 +271,7 @@ describe("a file that cannot be restored changes nothing", () => {
       "damaged",
       written(good, { ...other, moves: [{ ...other.moves[0]!, uci: "d2d5" }] }),
     ],
+    ["damaged", VERSION_1.replace(/\}\s*$/, ",}")],
     ["tooLarge", " ".repeat(MAX_BACKUP_BYTES + 1)],
   ])("%s (%#)", async (problem, file) => {
     const outcome = await restoreBackup(library, file, null, noPause);

@@ -93,7 +93,7 @@ function faultIn(text: string): BackupProblem {
   const start = text.slice(0, 4 * OPENING.length).replace(/\s/g, "");
   if (start === "") return "empty";
   if (!OPENING.startsWith(start.slice(0, OPENING.length))) return "foreign";
-  return /"checksum"\s*:\s*\d+\s*\}/.test(text) ? "damaged" : "cut";
+  return /"checksum"[^"]*\}/.test(text) ? "damaged" : "cut";
 }
 
 /** Checks the whole file, awaiting `onGame` after each game. The checksum is of the values, so layout is free. */

@@ -1,7 +1,6 @@
 import { type Game, isInProgress } from "../../models/Game";
 
 export type Copy = Pick<Game, "revision" | "status" | "analysisStatus">;
-export type HeldCopy = Copy & Pick<Game, "importedFrom">;
 
 /** `analyse` takes the other copy's analysis alone. `wait` is a change that the game on the clock stands in the way of. */
 export type Verdict = "add" | "replace" | "analyse" | "keep" | "wait";
@@ -16,21 +15,19 @@ const isLater = (incoming: Copy, held: Copy) =>
 /** What to do with a scanned or restored game, given this device's copy of the same id. */
 export function verdictOn(
   incoming: Copy,
-  held: HeldCopy | null,
+  held: Copy | null,
   clockTaken: boolean,
 ): Verdict {
-  // A copy that was only opened from the club is not yet the user's own.
-  const own = held?.importedFrom === "club" ? null : held;
-  if (own && !isLater(incoming, own)) {
+  if (held && !isLater(incoming, held)) {
     const bringsAnalysis =
-      !isLater(own, incoming) &&
+      !isLater(held, incoming) &&
       incoming.analysisStatus === "done" &&
-      own.analysisStatus !== "done";
+      held.analysisStatus !== "done";
     return bringsAnalysis ? "analyse" : "keep";
   }
-  if (own && isInProgress(own)) return "wait";
+  if (held && isInProgress(held)) return "wait";
   if (isInProgress(incoming) && clockTaken) return "wait";
-  return own ? "replace" : "add";
+  return held ? "replace" : "add";
 }
 
 const sameMoves = (a: Game, b: Game) =>

@@ -18,7 +18,7 @@ import { controlWrite } from "../storage/savedControls";
 import { readRecords } from "./backingUp";
 import { filingOf } from "./filing";
 import type { Library } from "./library";
-import { type HeldCopy, replacing, verdictOn, withAnalysisOf } from "./merging";
+import { type Copy, replacing, verdictOn, withAnalysisOf } from "./merging";
 import type { Step } from "./Progress";
 
 export const TALLIES = [
@@ -85,10 +85,10 @@ async function planGames(
   onClock: Game | null,
   step: Step,
 ) {
-  const rows = await library.database.query<HeldCopy & { id: string }>(
-    "SELECT id, revision, status, analysisStatus, importedFrom FROM games",
+  const rows = await library.database.query<Copy & { id: string }>(
+    "SELECT id, revision, status, analysisStatus FROM games",
   );
-  const copies = new Map<string, HeldCopy>(rows.map((row) => [row.id, row]));
+  const copies = new Map<string, Copy>(rows.map((row) => [row.id, row]));
   if (onClock) copies.set(onClock.id, onClock);
 
   const tally = { games: 0, updated: 0, analyses: 0, waiting: 0 };

@@ -28,6 +28,7 @@ export function SideQuestion({ game, onChoose, onCancel }: Props) {
           <Button
             key={side}
             mode="outlined"
+            labelStyle={styles.label}
             onPress={() => onChoose(side)}
             testID={`scan-side-${side}`}
           >
@@ -46,4 +47,7 @@ export function SideQuestion({ game, onChoose, onCancel }: Props) {
   );
 }
 
-const styles = StyleSheet.create({ choices: { gap: space.sm } });
+const styles = StyleSheet.create({
+  choices: { gap: space.sm },
+  label: { paddingHorizontal: space.md },
+});
