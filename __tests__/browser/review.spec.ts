@@ -83,6 +83,19 @@ test("7: 1.e4 c5 is the Sicilian, on screen and in the export, offline", async (
   expect(text).toContain('[ECO "B20"]\n[Opening "Sicilian Defense"]');
 });
 
+test("a game is saved even when the catalogue never arrived", async ({
+  phone,
+}) => {
+  await phone.page.route("**/catalogue-*.js", (route) => route.abort());
+  await phone.page.reload();
+  await phone.startGame();
+  await phone.play("e4 c5");
+  await phone.resign("white");
+  await phone.tap("end-home", "game-row");
+  await expect(phone.id("review-move-2")).toContainText("c5");
+  await expect(phone.id("review-opening")).toHaveCount(0);
+});
+
 test("steps, jumps and plays through a game", async ({ phone }) => {
   await review(phone, finishedGame(SCHOLARS_MATE));
   const current = phone.id("review-current");

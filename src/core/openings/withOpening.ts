@@ -5,8 +5,9 @@ let catalogue: typeof import("./catalogue") | undefined;
 
 /** The game with the name and code of its opening. */
 export async function withOpening(game: Game): Promise<Game> {
-  catalogue ??= await import("./catalogue");
-  const opening = catalogue.openingOf(game.moves);
+  // A page can lose its connection before the catalogue arrives. The game must be saved all the same.
+  catalogue ??= await import("./catalogue").catch(() => undefined);
+  const opening = catalogue?.openingOf(game.moves);
   return {
     ...game,
     ecoCode: opening?.eco ?? null,
