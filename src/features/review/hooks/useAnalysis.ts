@@ -26,7 +26,7 @@ export function useAnalysis(game: Game) {
     if (clockRunning) cancel();
   }, [clockRunning, cancel]);
 
-  async function start() {
+  function start() {
     if (run.current || clockRunning) return;
     setProblem(null);
     setProgress(0);
@@ -35,11 +35,12 @@ export function useAnalysis(game: Game) {
       loadEngine,
       onProgress: setProgress,
     });
-    const outcome = await run.current.outcome;
-    run.current = null;
-    setProblem(outcome);
-    // On success the bar stays full until the game has been read again.
-    setProgress(outcome ? null : 1);
+    void run.current.outcome.then((outcome) => {
+      run.current = null;
+      setProblem(outcome);
+      // On success the bar stays full until the game has been read again.
+      setProgress(outcome ? null : 1);
+    });
   }
 
   return {
