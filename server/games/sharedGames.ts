@@ -1,4 +1,4 @@
-import { and, desc, eq, lt, type SQL, sql } from "drizzle-orm";
+import { and, desc, eq, lt, type Placeholder, sql } from "drizzle-orm";
 
 import { notInClub } from "../auth/caller";
 import { isMembership } from "../clubs/clubs";
@@ -59,27 +59,27 @@ interface PageRequest {
   limit: number;
 }
 
+function preparePage(db: Db, name: string, ofMember: boolean, rows: number) {
+  // With the limit as a parameter, PostgreSQL would plan the query again for every page.
+  const limit = sql.raw(String(rows)) as unknown as Placeholder;
+  return db
+    .select({ position: sharedGames.position, json })
+    .from(sharedGames)
+    .where(
+      and(
+        eq(sharedGames.clubId, sql.placeholder("clubId")),
+        lt(sharedGames.position, sql.placeholder("cursor")),
+        eq(sharedGames.userId, sql.placeholder("userId")).if(ofMember),
+      ),
+    )
+    .orderBy(desc(sharedGames.position))
+    .limit(limit)
+    .prepare(name);
+}
+
 /** A `GamesPage` in JSON, newest first. It starts at a place in an index, so the last page costs as little as the first. */
 export function gameLister(db: Db) {
-  const prepare = (name: string, filter?: SQL) =>
-    db
-      .select({ position: sharedGames.position, json })
-      .from(sharedGames)
-      .where(
-        and(
-          eq(sharedGames.clubId, sql.placeholder("clubId")),
-          lt(sharedGames.position, sql.placeholder("cursor")),
-          filter,
-        ),
-      )
-      .orderBy(desc(sharedGames.position))
-      .limit(sql.placeholder("rows"))
-      .prepare(name);
-  const ofClub = prepare("games_of_club");
-  const ofMember = prepare(
-    "games_of_member",
-    eq(sharedGames.userId, sql.placeholder("userId")),
-  );
+  const queries = new Map<string, ReturnType<typeof preparePage>>();
 
   return async ({
     clubId,
@@ -87,8 +87,11 @@ export function gameLister(db: Db) {
     cursor = Number.MAX_SAFE_INTEGER,
     limit,
   }: PageRequest): Promise<Buffer> => {
-    const values = { clubId, userId, cursor, rows: limit + 1 };
-    const rows = await (userId ? ofMember : ofClub).execute(values);
+    const name = `${userId ? "member" : "club"}_games_${limit}`;
+    const query =
+      queries.get(name) ?? preparePage(db, name, !!userId, limit + 1);
+    queries.set(name, query);
+    const rows = await query.execute({ clubId, userId, cursor });
     const page = rows.slice(0, limit);
     const games = page.map((row) => row.json).join();
     const next = rows.length > limit ? `"${page.at(-1)?.position}"` : null;
