@@ -1,6 +1,7 @@
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { useTranslation } from "react-i18next";
-import { useWindowDimensions } from "react-native";
+import { Platform, useWindowDimensions } from "react-native";
+import { useTheme } from "react-native-paper";
 
 import { GameEndScreen } from "../features/game/screens/GameEndScreen";
 import { GameScreen } from "../features/game/screens/GameScreen";
@@ -17,7 +18,11 @@ import { StackHeader } from "./StackHeader";
 
 const Stack = createNativeStackNavigator<Routes>();
 
+// On Android, "all" ignores the rotation lock, and a tablet flat on the table would turn mid-game.
+const TABLET_ORIENTATION = Platform.OS === "android" ? "default" : "all";
+
 export function AppStack() {
+  const { dark } = useTheme();
   const { t } = useTranslation();
   const tablet = isTablet(useWindowDimensions());
   return (
@@ -28,7 +33,8 @@ export function AppStack() {
       screenOptions={({ route }) => ({
         title: t(`title.${route.name}`),
         header: (props) => <StackHeader {...props} />,
-        orientation: tablet ? "all" : "portrait_up",
+        orientation: tablet ? TABLET_ORIENTATION : "portrait_up",
+        statusBarStyle: dark ? "light" : "dark",
       })}
     >
       <Stack.Screen
