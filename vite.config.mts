@@ -13,7 +13,9 @@ const worklets: Plugin = {
   enforce: "pre",
   async transform(code, id) {
     const ours =
-      id.startsWith(`${root}/src/`) && code.includes("react-native-reanimated");
+      id.startsWith(`${root}/src/`) &&
+      /\.tsx?$/.test(id) &&
+      code.includes("react-native-reanimated");
     const theirs =
       /node_modules\/react-native-(reanimated|worklets)\/.*\.js$/.test(id) &&
       /["']worklet["']/.test(code);
