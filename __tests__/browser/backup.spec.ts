@@ -13,7 +13,8 @@ const restore = (phone: Phone, text: string) =>
 
 async function statisticsOf(phone: Phone) {
   await phone.tap("home-menu", "menu-statistics");
-  await phone.id("stats-opponent").first().waitFor();
+  await phone.id("ratings-card").waitFor();
+  await expect(phone.id("stats-opponent").first()).toBeVisible();
   const text = await phone.id("statistics-screen").innerText();
   await phone.tap("back");
   return text;

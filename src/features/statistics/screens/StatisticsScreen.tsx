@@ -1,4 +1,4 @@
-import { useCallback, useMemo, useState } from "react";
+import { useCallback, useDeferredValue, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { readStatistics } from "../../../core/storage/statisticsReads";
@@ -31,6 +31,8 @@ function Tiles() {
   const query = useLibraryQuery(
     useCallback(({ database }) => readStatistics(database, since), [since]),
   );
+  // The card at the foot would otherwise show at the top for a moment, and hold the tiles up.
+  const settled = useDeferredValue(query.data !== undefined || query.failed);
 
   return (
     <Page testID="statistics-screen">
@@ -60,7 +62,7 @@ function Tiles() {
           </>
         )}
       </Loaded>
-      <RatingsCard />
+      {settled && <RatingsCard />}
     </Page>
   );
 }
