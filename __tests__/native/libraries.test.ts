@@ -8,9 +8,12 @@ import { autolinking, filesIn, reactNative, read } from "./project";
 const { libraries } = autolinking();
 
 const linkedOn = (platform: "android" | "ios") =>
-  libraries.filter((each) => each.platforms[platform]).map(({ name }) => name);
+  libraries
+    .filter((each) => each.platforms[platform])
+    .map(({ name }) => name)
+    .sort();
 
-test("every dependency with native code is linked on both platforms", () => {
+test("every dependency with native code is linked, but ML Kit only on Android", () => {
   const native = Object.keys(dependencies).filter(
     (name) =>
       name !== "react-native" &&
@@ -18,7 +21,9 @@ test("every dependency with native code is linked on both platforms", () => {
   );
   expect(native).toContain("react-native-screens");
   expect(linkedOn("android")).toEqual(native);
-  expect(linkedOn("ios")).toEqual(native);
+  expect(linkedOn("ios")).toEqual(
+    native.filter((name) => !name.endsWith("barcode-scanner")),
+  );
 });
 
 test("the native libraries that others need are dependencies themselves, or they would not be linked", () => {

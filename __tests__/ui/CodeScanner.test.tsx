@@ -12,7 +12,7 @@ const mockPhone = {
   status: "authorized",
   request: jest.fn(),
   cameras: ["back"],
-  see: (_codes: { rawValue?: string }[]) => {},
+  see: (_codes: { value?: string }[]) => {},
 };
 
 jest.mock("react-native-vision-camera", () => ({
@@ -26,10 +26,9 @@ jest.mock("react-native-vision-camera", () => ({
     mockPhone.cameras.includes(position) ? { position } : undefined,
   Camera: (props: object) =>
     require("react").createElement("View", { ...props, testID: "camera" }),
-}));
-jest.mock("react-native-vision-camera-barcode-scanner", () => ({
-  useBarcodeScannerOutput(options: { onBarcodeScanned(): void }) {
-    mockPhone.see = options.onBarcodeScanned;
+  isScannedCode: (object: object) => "value" in object,
+  useObjectOutput(options: { onObjectsScanned(): void }) {
+    mockPhone.see = options.onObjectsScanned;
     return {};
   },
 }));
@@ -59,21 +58,21 @@ beforeEach(() => {
 test("a code held in view is passed on once, and again after it has left", async () => {
   await render(scanner());
   for (let frame = 0; frame < 10; frame++) {
-    mockPhone.see([{ rawValue: "A" }, {}]);
+    mockPhone.see([{ value: "A" }, {}]);
     jest.advanceTimersByTime(1000);
   }
   expect(onCode.mock.calls).toEqual([["A"]]);
   jest.advanceTimersByTime(3000);
-  mockPhone.see([{ rawValue: "A" }]);
+  mockPhone.see([{ value: "A" }]);
   expect(onCode).toHaveBeenCalledTimes(2);
 });
 
 test("a code that appears while another is dealt with waits its turn", async () => {
   await render(scanner(false));
-  mockPhone.see([{ rawValue: "B" }]);
+  mockPhone.see([{ value: "B" }]);
   expect(onCode).not.toHaveBeenCalled();
   await screen.rerender(scanner());
-  mockPhone.see([{ rawValue: "B" }]);
+  mockPhone.see([{ value: "B" }]);
   expect(onCode.mock.calls).toEqual([["B"]]);
 });
 

@@ -6,14 +6,9 @@ import {
   getDefaultCameraDevice,
   VisionCamera,
 } from "react-native-vision-camera";
-import {
-  type TargetBarcodeFormat,
-  useBarcodeScannerOutput,
-} from "react-native-vision-camera-barcode-scanner";
 
 import type { CameraProblem, CodeReader, ViewfinderProps } from "./CodeReader";
-
-const QR_ONLY: TargetBarcodeFormat[] = ["qr-code"];
+import { useQrOutput } from "./qrOutput";
 
 async function openCamera(): Promise<CameraDevice | CameraProblem> {
   const status = VisionCamera.cameraPermissionStatus;
@@ -31,15 +26,7 @@ async function openCamera(): Promise<CameraDevice | CameraProblem> {
 
 function Viewfinder({ running, onRead, onProblem }: ViewfinderProps) {
   const [device, setDevice] = useState<CameraDevice>();
-  const output = useBarcodeScannerOutput({
-    barcodeFormats: QR_ONLY,
-    // A long game's code is too fine for a preview-sized frame.
-    outputResolution: "full",
-    onBarcodeScanned(codes) {
-      for (const { rawValue } of codes) if (rawValue) onRead(rawValue);
-    },
-    onError: () => onProblem("failed"),
-  });
+  const output = useQrOutput(onRead, () => onProblem("failed"));
 
   useEffect(() => {
     openCamera().then(
