@@ -24,5 +24,4 @@ if [ "pnpm@$(pnpm --version 2>/dev/null || true)" != "$pnpm_release" ]; then
   hash -r
 fi
 
-[ -f .env ] || cp .env.example .env
 pnpm install --frozen-lockfile --prefer-offline --reporter=append-only >&2
