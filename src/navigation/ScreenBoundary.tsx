@@ -1,8 +1,7 @@
-import { Component, type ReactNode, Suspense } from "react";
+import { Component, type ReactNode } from "react";
 
 import { translator } from "../core/i18n/translator";
 import { EmptyState } from "../ui/EmptyState";
-import { Spinner } from "../ui/Loaded";
 
 /** Keeps a crash inside its screen. The game lives outside every screen, so it is untouched. */
 export class ScreenBoundary extends Component<{ children: ReactNode }> {
@@ -11,9 +10,7 @@ export class ScreenBoundary extends Component<{ children: ReactNode }> {
   static getDerivedStateFromError = () => ({ crashed: true });
 
   render() {
-    if (!this.state.crashed) {
-      return <Suspense fallback={<Spinner />}>{this.props.children}</Suspense>;
-    }
+    if (!this.state.crashed) return this.props.children;
     return (
       <EmptyState
         icon="alert-circle-outline"

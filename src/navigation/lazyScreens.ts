@@ -1,33 +1,4 @@
-import { type ComponentType, createElement, useEffect, useState } from "react";
-
-import { Spinner } from "../ui/Loaded";
-
-/**
- * A screen whose code is run only when it is first opened, which keeps start-up to the clock's own.
- * React's `lazy` would hold the spinner for 300 ms, however soon the code is there.
- */
-function onDemand<Name extends string, Module extends Record<Name, unknown>>(
-  name: Name,
-  load: () => Promise<Module>,
-) {
-  let loaded: ComponentType | undefined;
-  function OnDemand(props: object) {
-    const [Screen, setScreen] = useState(() => loaded);
-    useEffect(() => {
-      if (Screen) return;
-      load().then(
-        (module) => setScreen(() => (loaded = module[name] as ComponentType)),
-        // Thrown in render, where the screen's boundary offers a retry.
-        (error: unknown) =>
-          setScreen(() => {
-            throw error;
-          }),
-      );
-    }, [Screen]);
-    return createElement(Screen ?? Spinner, props);
-  }
-  return OnDemand as Module[Name];
-}
+import { onDemand } from "../ui/onDemand";
 
 export const ReviewScreen = onDemand(
   "ReviewScreen",
