@@ -1,6 +1,6 @@
 // The phone's own source, with no `.web` twin: only the native libraries are faked.
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
-import { BackHandler, Dimensions } from "react-native";
+import { AccessibilityInfo, BackHandler, Dimensions } from "react-native";
 import KeepAwake from "react-native-keep-awake";
 
 import { App } from "../../src/app/App";
@@ -56,16 +56,18 @@ async function open(...testIds) {
   }
   // Nothing is laid out here, so the game screen is told its size.
   const table = screen.queryByTestId("game-table");
-  if (table)
+  if (table) {
     await fireEvent(table, "layout", {
       nativeEvent: { layout: { width: 390, height: 763 } },
     });
+  }
 }
 
 /** As a screen reader does. */
 async function activate(...testIds) {
-  for (const testId of testIds)
+  for (const testId of testIds) {
     await fireEvent(screen.getByTestId(testId), "accessibilityAction");
+  }
   await settle();
 }
 
@@ -110,6 +112,13 @@ describe("during a game", () => {
       "2:59 2:59 2:58 2:58 2:57 2:57",
     );
     expect(anythingElse).not.toHaveBeenCalled();
+  });
+
+  test("a screen reader is told where the selected piece can go", async () => {
+    await activate("square-white-g1");
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+      "Can move to f3, h3",
+    );
   });
 
   test("a failing save is shown while the clock runs on, until it succeeds", async () => {

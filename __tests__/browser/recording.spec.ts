@@ -25,10 +25,12 @@ test("a check is marked, and the king castles onto its rook", async ({
 }) => {
   await phone.startGame();
   await phone.play("e4 d5 Bb5+");
-  await expect(phone.id("square-black-e8")).toHaveAttribute(
-    "aria-label",
-    "e8, black king, in check",
+  const mark = phone.id("half-black").getByTestId("check");
+  await expect(mark).toBeVisible();
+  expect(await mark.boundingBox()).toEqual(
+    await phone.id("square-black-e8").boundingBox(),
   );
+  await expect(phone.id("half-black").getByTestId("last-move")).toHaveCount(2);
   await phone.play("c6 Nf3 a6");
   await phone.enter("white", "e1h1");
   await expect(phone.id("moves-white")).toContainText("4. O-O");
@@ -63,8 +65,9 @@ test("two behind, both halves ask for the oldest move and either player enters i
 }) => {
   await phone.startGame();
   for (const side of ["white", "black", "white"]) await phone.press(side);
-  for (const side of ["white", "black"])
+  for (const side of ["white", "black"]) {
     await expect(phone.id(`prompt-${side}`)).toHaveText("1. White?3 to record");
+  }
   await phone.record("e4", "black");
   await phone.record("e5", "white");
   await expect(phone.id("prompt-white")).toHaveText("2. White?");

@@ -42,9 +42,9 @@ describe.each([
   );
 });
 
-test("board coordinates meet AA on every square", () => {
+test("board coordinates meet AA on both colours", () => {
   const { coordinate, light, dark } = BOARD_COLORS;
-  const squares = [...Object.values(light), ...Object.values(dark)];
+  const squares = [light, dark];
   expect(
     squares.filter((square) => contrast(coordinate, square) < 4.5),
   ).toEqual([]);

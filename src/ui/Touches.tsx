@@ -1,10 +1,14 @@
 import {
   cloneElement,
+  createContext,
+  memo,
   type ReactElement,
   type RefAttributes,
+  type RefObject,
+  useContext,
   useLayoutEffect,
-  useMemo,
   useRef,
+  useState,
 } from "react";
 import type { ViewProps } from "react-native";
 import {
@@ -35,21 +39,23 @@ interface Props extends Handlers {
   scrolls?: boolean;
 }
 
-/**
- * Reports every finger on its child. The gesture never activates, so it cancels no other:
- * two players can touch the screen at once, which React Native's single responder does not allow.
- */
-export function Touches({ children, scrolls, ...handlers }: Props) {
-  const latest = useRef<Handlers>(handlers);
-  useLayoutEffect(() => {
-    latest.current = handlers;
-  });
+const Child = createContext<ReactElement | null>(null);
+const Slot = () => useContext(Child);
 
-  const config = useMemo(() => {
+// The child arrives by context, so that a change to it does not run gesture-handler's many hooks again.
+const Detector = memo(
+  ({
+    handlers,
+    scrolls,
+  }: {
+    handlers: RefObject<Handlers>;
+    scrolls: boolean;
+  }) => {
     const relay = (name: keyof Handlers) => (event: GestureTouchEvent) => {
-      for (const finger of event.changedTouches) latest.current[name]?.(finger);
+      for (const finger of event.changedTouches)
+        handlers.current[name]?.(finger);
     };
-    return {
+    const config = {
       manualActivation: true,
       disableReanimated: true,
       onTouchesDown: relay("onDown"),
@@ -57,15 +63,35 @@ export function Touches({ children, scrolls, ...handlers }: Props) {
       onTouchesUp: relay("onUp"),
       onTouchesCancel: relay("onCancel"),
     };
-  }, []);
+    return (
+      <GestureDetector
+        gesture={usePanGesture(useState(config)[0])}
+        touchAction={scrolls ? "pan-y" : "none"}
+      >
+        <Slot />
+      </GestureDetector>
+    );
+  },
+);
 
+/**
+ * Reports every finger on its child. The gesture never activates, so it cancels no other:
+ * two players can touch the screen at once, which React Native's single responder does not allow.
+ */
+export function Touches({ children, scrolls = false, ...handlers }: Props) {
+  const latest = useRef<Handlers>(handlers);
+  useLayoutEffect(() => {
+    latest.current = handlers;
+  });
   return (
-    <GestureDetector
-      gesture={usePanGesture(config)}
-      touchAction={scrolls ? "pan-y" : "none"}
+    <Child
+      value={cloneElement(children, {
+        ref: stopGhostClicks,
+        collapsable: false,
+      })}
     >
-      {cloneElement(children, { ref: stopGhostClicks, collapsable: false })}
-    </GestureDetector>
+      <Detector handlers={latest} scrolls={scrolls} />
+    </Child>
   );
 }
 

@@ -30,19 +30,12 @@ const fonts = configureFonts({
 
 /** The same in both themes: the pieces are drawn for a light board. */
 export const BOARD_COLORS = {
-  light: {
-    plain: "#F0ECE0",
-    lastMove: "#F8DF8F",
-    selected: "#86C79A",
-    check: "#EE7D73",
-  },
-  dark: {
-    plain: "#93A9CE",
-    lastMove: "#DCC26F",
-    selected: "#62B287",
-    check: "#E8736C",
-  },
+  light: "#F0ECE0",
+  dark: "#93A9CE",
   coordinate: "#1B2A47",
+  lastMove: "rgba(255, 205, 60, 0.5)",
+  selected: "rgba(32, 150, 84, 0.55)",
+  check: "rgba(224, 48, 40, 0.65)",
   target: "rgba(12, 96, 50, 0.8)",
   arrow: "#14713D",
   veil: "rgba(15, 20, 30, 0.55)",

@@ -102,8 +102,9 @@ export class Phone {
     await this.tap("home-new-game", control, ...taps);
     if (white !== undefined) await this.id("name-white").fill(white);
     if (black !== undefined) await this.id("name-black").fill(black);
-    for (const [field, text] of Object.entries(fill))
+    for (const [field, text] of Object.entries(fill)) {
       await this.id(field).fill(text);
+    }
     await this.tap("setup-start");
     await this.id("clock-white").waitFor();
     this.line = [];

@@ -44,5 +44,5 @@ export const Arrows = ({ arrows, size, orientation }: Props) => (
 );
 
 const styles = StyleSheet.create({
-  layer: { ...StyleSheet.absoluteFill, pointerEvents: "none" },
+  layer: StyleSheet.absoluteFill,
 });

@@ -1,12 +1,16 @@
 import { memo } from "react";
-import { StyleSheet, View } from "react-native";
-import Svg, { Text } from "react-native-svg";
+import Svg, { Path, Rect, Text } from "react-native-svg";
 
 import { BOARD_COLORS, FONT } from "../theme";
 import type { BoardView } from "./geometry";
 
-/** The files along the bottom edge and the ranks up the left, inside the squares. */
-export const Coordinates = memo(({ size, orientation }: BoardView) => {
+/** In squares: every other rank and every other file, which cancel where they cross. */
+const DARK_SQUARES = [1, 3, 5, 7]
+  .map((n) => `M${n} 0h1v8h-1zM0 ${n}h8v1h-8z`)
+  .join("");
+
+/** The empty board, with the files along its bottom edge and the ranks up its left. */
+export const Chequers = memo(({ size, orientation }: BoardView) => {
   const square = size / 8;
   const fontSize = Math.max(9, square / 5);
   const ink = {
@@ -17,29 +21,30 @@ export const Coordinates = memo(({ size, orientation }: BoardView) => {
   const inOrder = (labels: string) =>
     orientation === "white" ? [...labels] : [...labels].reverse();
   return (
-    <View style={styles.layer} aria-hidden>
-      <Svg width={size} height={size}>
-        {inOrder("abcdefgh").map((file, column) => (
-          <Text
-            key={file}
-            {...ink}
-            x={(column + 1) * square - 1}
-            y={size - 2}
-            textAnchor="end"
-          >
-            {file}
-          </Text>
-        ))}
-        {inOrder("87654321").map((rank, row) => (
-          <Text key={rank} {...ink} x={1} y={row * square + fontSize - 1}>
-            {rank}
-          </Text>
-        ))}
-      </Svg>
-    </View>
+    <Svg width={size} height={size} aria-hidden>
+      <Rect width={size} height={size} fill={BOARD_COLORS.light} />
+      <Path
+        d={DARK_SQUARES}
+        transform={`scale(${square})`}
+        fillRule="evenodd"
+        fill={BOARD_COLORS.dark}
+      />
+      {inOrder("abcdefgh").map((file, column) => (
+        <Text
+          key={file}
+          {...ink}
+          x={(column + 1) * square - 1}
+          y={size - 2}
+          textAnchor="end"
+        >
+          {file}
+        </Text>
+      ))}
+      {inOrder("87654321").map((rank, row) => (
+        <Text key={rank} {...ink} x={1} y={row * square + fontSize - 1}>
+          {rank}
+        </Text>
+      ))}
+    </Svg>
   );
-});
-
-const styles = StyleSheet.create({
-  layer: { ...StyleSheet.absoluteFill, pointerEvents: "none" },
 });

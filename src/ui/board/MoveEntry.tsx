@@ -1,5 +1,6 @@
 import { useCallback, useLayoutEffect, useRef, useState } from "react";
-import { View } from "react-native";
+import { useTranslation } from "react-i18next";
+import { AccessibilityInfo, View } from "react-native";
 
 import { isPromotion } from "../../core/scoresheet/legalMoves";
 import {
@@ -53,6 +54,7 @@ export function MoveEntry(props: Props) {
     ...board
   } = props;
   const { fen, size } = board;
+  const { t } = useTranslation();
   const [shown, setShown] = useState<Draft | null>(null);
   // Two touches can arrive before React renders, so the handlers read the draft from here.
   const latest = useRef(shown);
@@ -138,8 +140,17 @@ export function MoveEntry(props: Props) {
     latestTap.current = tap;
   });
   const onActivate = useCallback(
-    (square: Square) => latestTap.current(centreOf(square)),
-    [],
+    (square: Square) => {
+      latestTap.current(centreOf(square));
+      // A screen reader cannot see the lit squares.
+      const targets = latest.current?.selection.targets.join(", ");
+      if (targets !== undefined) {
+        AccessibilityInfo.announceForAccessibility(
+          targets ? t("board.targets", { targets }) : t("board.noTargets"),
+        );
+      }
+    },
+    [t],
   );
 
   const draft = current(shown);

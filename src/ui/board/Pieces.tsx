@@ -5,6 +5,7 @@ import Animated, {
   withTiming,
 } from "react-native-reanimated";
 
+import { CONTAINED } from "../../core/platform/drawing";
 import type { PieceCode } from "../../core/scoresheet/placement";
 import { type BoardView, originOf } from "./geometry";
 import { Piece } from "./Piece";
@@ -25,12 +26,7 @@ interface PlacedProps {
 const SLIDE = { duration: 220 };
 
 const Placed = memo(({ code, size, x, y }: PlacedProps) => (
-  <View
-    style={[
-      styles.piece,
-      { transform: [{ translateX: x }, { translateY: y }] },
-    ]}
-  >
+  <View style={[styles.piece, { left: x, top: y }]}>
     <Piece code={code} size={size} />
   </View>
 ));
@@ -71,6 +67,6 @@ export const Pieces = memo(({ fen, animated, ...view }: Props) => {
 });
 
 const styles = StyleSheet.create({
-  layer: { ...StyleSheet.absoluteFill, pointerEvents: "none" },
+  layer: { ...StyleSheet.absoluteFill, ...CONTAINED },
   piece: { position: "absolute", left: 0, top: 0 },
 });

@@ -67,6 +67,6 @@ const styles = StyleSheet.create({
     alignItems: "center",
     justifyContent: "center",
     borderRadius: corner.md,
-    backgroundColor: BOARD_COLORS.light.plain,
+    backgroundColor: BOARD_COLORS.light,
   },
 });
