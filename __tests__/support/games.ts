@@ -118,7 +118,7 @@ export function seeded(seed: number): () => number {
   return () => (state = (state * 48_271) % 2_147_483_647) / 2_147_483_647;
 }
 
-/** Legal moves that never end the game, in SAN. Captures are rare, so a line can run to any length. */
+/** Legal moves that never end the game, in SAN. Captures are rare, so a line can run to 600 plies. */
 export function randomLine(
   plies: number,
   seed: number,

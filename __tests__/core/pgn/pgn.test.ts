@@ -122,8 +122,19 @@ describe("reading", () => {
       "marks, glyphs and comments",
       "1. e4! $1 {best (by test)} e5 ?! ; a note\n2. Nf3 1-0",
     ],
+    ["needless origins", "1. e2-e4 e7e5 2. Ngf3"],
+    ["an escaped line", "% from a scanner\n1. e4 e5 2. Nf3"],
     ["variations", "1. e4 (1. d4 {x} (1. c4) d5) e5 2. Nf3"],
   ])("accepts %s", (_, text) => expect(sans(text)).toBe("e4 e5 Nf3"));
+
+  test.each([
+    ["1. e4 a6 2. e5 d5 3. exd6 e.p.", "exd6"],
+    ["1. f3 e5 2. g4 Qh4++", "Qh4#"],
+    ["1. e4 e5 2. Nf3 Nf6 3. Bc4 Bc5 4. 0-0", "O-O"],
+    ["1. a4 h6 2. a5 h5 3. a6 h4 4. axb7 h3 5. bxa8N", "bxa8=N"],
+  ])("reads the last move of %s as %s", (text, san) => {
+    expect(sans(text).split(" ").at(-1)).toBe(san);
+  });
 
   test("keeps each clock of a repeated position, with fractions", () => {
     const text = `${SHUFFLE} Nf3`
@@ -137,6 +148,7 @@ describe("reading", () => {
   test.each([
     ["", { type: "empty" }],
     ["1. e4 e5 2. Cf3", { type: "illegalMove", ply: 3, text: "Cf3" }],
+    ["1. d4 d5 2. Nf3 a6 3. Nd2", { type: "illegalMove", ply: 5, text: "Nd2" }],
     ["1. e4 -- 2. d4", { type: "illegalMove", ply: 2, text: "--" }],
     ["1. e4 { never closed", { type: "illegalMove", ply: 2, text: "{" }],
     ['1. e4 1-0 [Event "?"] 1. d4', { type: "severalGames" }],

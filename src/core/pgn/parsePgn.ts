@@ -1,7 +1,7 @@
 import { MAX_PLIES, type Move, type Result, RESULTS } from "../../models/Game";
 import type { Parsed } from "../../models/Parsed";
 import { SECOND } from "../../models/TimeControl";
-import { fenAt, playSan } from "../scoresheet/legalMoves";
+import { fenAt, playWritten } from "../scoresheet/legalMoves";
 import { START_FEN } from "../scoresheet/placement";
 import { PGN_RESULTS } from "./makePgn";
 
@@ -20,7 +20,7 @@ export type PgnProblem =
 
 // chess.js files comments by position, so a repeated position would lose its clock reading.
 const TOKEN =
-  /\[\s*(\w+)\s+"((?:[^"\\\n]|\\.)*)"\s*\]|\{([^{}]*)\}|;.*|\$\d+|\d+\s*\.[.\s]*|[()]|[^\s(){}$;]+|[{}]/g;
+  /\[\s*(\w+)\s+"((?:[^"\\\n]|\\.)*)"\s*\]|\{([^{}]*)\}|;.*|^%.*|\$\d+|\d+\s*\.[.\s]*|[()]|[^\s(){}$;]+|[{}]/gm;
 const CLOCK = /\[%clk\s+(\d+):(\d+):(\d+(?:\.\d+)?)\s*\]/i;
 
 function clockIn(comment: string): number | null {
@@ -46,7 +46,8 @@ export function parsePgn(text: string): Parsed<PgnGame, PgnProblem> {
   for (const [token, tag, value = "", comment] of text.matchAll(TOKEN)) {
     if (token === "(") depth++;
     else if (token === ")" && depth > 0) depth--;
-    else if (depth > 0 || /^(?:[;$]|\d+\s*\.|[.!?]+$)/.test(token)) continue;
+    else if (depth > 0 || /^(?:[;$%]|\d+\s*\.|[.!?]+$|e\.p\.)/.test(token))
+      continue;
     else if (comment !== undefined) {
       const move = moves.at(-1);
       if (!move) continue;
@@ -62,7 +63,7 @@ export function parsePgn(text: string): Parsed<PgnGame, PgnProblem> {
     } else if (resultIn(token)) result = resultIn(token);
     else {
       if (moves.length >= MAX_PLIES) return refuse({ type: "tooLong" });
-      const move = playSan(fenAt(moves), token.replace(/0/g, "O"));
+      const move = playWritten(fenAt(moves), token);
       const ply = moves.length + 1;
       if (!move) return refuse({ type: "illegalMove", ply, text: token });
       moves.push(move);

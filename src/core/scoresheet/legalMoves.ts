@@ -25,9 +25,13 @@ function boardAt(fen: string): Chess {
   return board;
 }
 
-function play(fen: string, input: Parameters<Chess["move"]>[0]): Move | null {
+function play(
+  fen: string,
+  input: Parameters<Chess["move"]>[0],
+  strict = true,
+): Move | null {
   try {
-    const { san, lan, after } = boardAt(fen).move(input, { strict: true });
+    const { san, lan, after } = boardAt(fen).move(input, { strict });
     boardFen = after;
     // chess.js accepts "--", a passed turn.
     if (san === "--") return null;
@@ -52,6 +56,15 @@ export const playUci = (fen: string, uci: string): Move | null =>
 
 export const playSan = (fen: string, san: string): Move | null =>
   play(fen, san);
+
+const WRITTEN_MOVE =
+  /^(O-O(?:-O)?|[KQRBN]?[a-h]?[1-8]?[x-]?[a-h][1-8](?:=?[QRBN])?)(?:e\.p\.)?[+#!?]*$/;
+
+/** A move as other programs write it, such as `Ngf3`, `e2-e4` or `0-0`. Left to itself, chess.js would read the French `Cf3` as `f3`. */
+export function playWritten(fen: string, text: string): Move | null {
+  const move = WRITTEN_MOVE.exec(text.replace(/0/g, "O"))?.[1];
+  return move ? play(fen, move, false) : null;
+}
 
 /** The position after the first `plies` moves. */
 export const fenAt = (moves: readonly Move[], plies = moves.length): string =>
