@@ -17,7 +17,7 @@ interface Props {
 /** The whole row is the switch. */
 export function SwitchRow(props: Props) {
   const { title, description, icon, value, onChange, style, testID } = props;
-  const color = useColors().onSurfaceVariant;
+  const { onSurfaceVariant: color, inversePrimary, outline } = useColors();
   return (
     <TouchableRipple
       role="switch"
@@ -37,7 +37,10 @@ export function SwitchRow(props: Props) {
           )}
         </View>
         <View style={styles.inert} aria-hidden>
-          <Switch value={value} />
+          <Switch
+            value={value}
+            trackColor={{ true: inversePrimary, false: outline }}
+          />
         </View>
       </View>
     </TouchableRipple>

@@ -33,7 +33,7 @@ export const BOARD_COLORS = {
   light: "#F0ECE0",
   dark: "#93A9CE",
   coordinate: "#1B2A47",
-  lastMove: "rgba(255, 205, 60, 0.5)",
+  lastMove: "rgba(255, 210, 70, 0.62)",
   selected: "rgba(32, 150, 84, 0.55)",
   check: "rgba(224, 48, 40, 0.65)",
   target: "rgba(12, 96, 50, 0.8)",

@@ -7,6 +7,7 @@ import {
   useWindowDimensions,
   View,
 } from "react-native";
+import { hideMessage } from "react-native-flash-message";
 import { SafeAreaView } from "react-native-safe-area-context";
 
 import { deviceAtom } from "../../../atoms/deviceAtoms";
@@ -40,6 +41,8 @@ export function GameScreen({ navigation }: ScreenProps<"Game">) {
   const [leaving, setLeaving] = useState(false);
 
   useEffect(() => {
+    // A notice from the last screen would lie over the far clock.
+    hideMessage();
     wakeLock.hold();
     return () => {
       wakeLock.release();

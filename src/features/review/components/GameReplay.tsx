@@ -48,6 +48,7 @@ export function GameReplay({ game }: { game: Game }) {
 
   return (
     <BoardPage
+      modest
       testID="review-screen"
       board={(size) => (
         <Board
