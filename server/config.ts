@@ -26,7 +26,7 @@ const siteUrl = v.optional(
   ),
 );
 
-export const PortSchema = v.pipe(
+const PortSchema = v.pipe(
   v.string(),
   v.check(
     (port) => /^\d+$/.test(port) && Number(port) <= 65_535,

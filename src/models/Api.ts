@@ -1,7 +1,7 @@
 import * as v from "valibot";
 
 /** Every reason that the server gives for refusing a request. */
-export const REFUSALS = [
+const REFUSALS = [
   "badRequest",
   "badPgn",
   "wrongCredentials",

@@ -9,8 +9,8 @@ export type Role = (typeof ROLES)[number];
 
 export const MAX_CLUB_NAME = 60;
 export const MAX_INVITE_TEXT = 100;
-export const MAX_PGN = 100_000;
-export const GAMES_PAGE = { usual: 20, max: 100 };
+const MAX_PGN = 100_000;
+const GAMES_PAGE = { usual: 20, max: 100 };
 
 export const NewClubSchema = v.object({
   name: v.pipe(

@@ -15,7 +15,7 @@ export const SPEEDS = [
 ] as const;
 export type Speed = (typeof SPEEDS)[number];
 
-export const MAX_SITE_USERNAME = 50;
+const MAX_SITE_USERNAME = 50;
 
 /** Both sites ignore case, and allow only these characters. */
 export const SiteUsernameSchema = v.pipe(

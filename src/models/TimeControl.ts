@@ -1,6 +1,6 @@
 import * as v from "valibot";
 
-export const CATEGORIES = [
+const CATEGORIES = [
   "bullet",
   "blitz",
   "rapid",

@@ -8,8 +8,8 @@ import { GameScreen } from "../features/game/screens/GameScreen";
 import { ScoresheetScreen } from "../features/game/screens/ScoresheetScreen";
 import { HomeMenu } from "../features/home/components/HomeMenu";
 import { HomeScreen } from "../features/home/screens/HomeScreen";
-import { SettingsScreen } from "../features/settings/screens/SettingsScreen";
-import { SetupScreen } from "../features/setup/screens/SetupScreen";
+import { PreferencesScreen } from "../features/settings/screens/PreferencesScreen";
+import { NewGameScreen } from "../features/setup/screens/NewGameScreen";
 import type { Routes } from "../ui/routes";
 import { isTablet } from "../ui/spacing";
 import * as later from "./lazyScreens";
@@ -42,7 +42,7 @@ export function AppStack() {
         component={HomeScreen}
         options={{ headerRight: () => <HomeMenu /> }}
       />
-      <Stack.Screen name="Setup" component={SetupScreen} />
+      <Stack.Screen name="Setup" component={NewGameScreen} />
       <Stack.Screen
         name="Game"
         component={GameScreen}
@@ -62,7 +62,7 @@ export function AppStack() {
         options={{ headerShown: false }}
       />
       <Stack.Screen name="Scoresheet" component={ScoresheetScreen} />
-      <Stack.Screen name="Settings" component={SettingsScreen} />
+      <Stack.Screen name="Settings" component={PreferencesScreen} />
       <Stack.Screen name="Review" component={later.ReviewScreen} />
       <Stack.Screen name="Statistics" component={later.StatisticsScreen} />
       <Stack.Screen name="HeadToHead" component={later.HeadToHeadScreen} />
@@ -73,8 +73,8 @@ export function AppStack() {
       <Stack.Screen name="Account" component={later.AccountScreen} />
       <Stack.Screen name="Scan" component={later.ScanScreen} />
       <Stack.Screen name="Premium" component={later.PremiumScreen} />
-      <Stack.Screen name="Backup" component={later.BackupScreen} />
-      <Stack.Screen name="About" component={later.AboutScreen} />
+      <Stack.Screen name="Backup" component={later.SafekeepingScreen} />
+      <Stack.Screen name="About" component={later.AppInfoScreen} />
       <Stack.Screen name="Licences" component={later.LicencesScreen} />
     </Stack.Navigator>
   );

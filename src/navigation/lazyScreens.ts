@@ -40,13 +40,13 @@ export const PremiumScreen = onDemand(
   "PremiumScreen",
   () => import("../features/premium/screens/PremiumScreen"),
 );
-export const BackupScreen = onDemand(
-  "BackupScreen",
-  () => import("../features/settings/screens/BackupScreen"),
+export const SafekeepingScreen = onDemand(
+  "SafekeepingScreen",
+  () => import("../features/settings/screens/SafekeepingScreen"),
 );
-export const AboutScreen = onDemand(
-  "AboutScreen",
-  () => import("../features/settings/screens/AboutScreen"),
+export const AppInfoScreen = onDemand(
+  "AppInfoScreen",
+  () => import("../features/settings/screens/AppInfoScreen"),
 );
 export const LicencesScreen = onDemand(
   "LicencesScreen",

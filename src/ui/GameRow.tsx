@@ -9,8 +9,9 @@ import { formatDate } from "../core/i18n/dates";
 import type { GameSummary } from "../core/storage/gameReads";
 import { useGameText } from "../hooks/useGameText";
 import { winnerOf } from "../models/Game";
+import { OutlinedCard } from "./OutlinedCard";
 import { useStack } from "./routes";
-import { corner, space } from "./spacing";
+import { space } from "./spacing";
 import { useColors } from "./theme";
 
 interface Props {
@@ -40,15 +41,7 @@ export function GameRow({ game, trailing }: Props) {
   ];
 
   return (
-    <View
-      style={[
-        styles.card,
-        {
-          backgroundColor: colors.elevation.level1,
-          borderColor: colors.outlineVariant,
-        },
-      ]}
-    >
+    <OutlinedCard style={styles.card}>
       <TouchableRipple
         role="button"
         aria-label={`${text.pairing(game)}. ${text.ending(game)}. ${details[0]}`}
@@ -75,7 +68,7 @@ export function GameRow({ game, trailing }: Props) {
         </View>
       </TouchableRipple>
       {trailing}
-    </View>
+    </OutlinedCard>
   );
 }
 
@@ -83,8 +76,6 @@ const styles = StyleSheet.create({
   card: {
     flexDirection: "row",
     alignItems: "center",
-    borderWidth: 1,
-    borderRadius: corner.md,
     overflow: "hidden",
   },
   fill: { flex: 1 },

@@ -52,8 +52,9 @@ const Detector = memo(
     scrolls: boolean;
   }) => {
     const relay = (name: keyof Handlers) => (event: GestureTouchEvent) => {
-      for (const finger of event.changedTouches)
+      for (const finger of event.changedTouches) {
         handlers.current[name]?.(finger);
+      }
     };
     const config = {
       manualActivation: true,

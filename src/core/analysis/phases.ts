@@ -26,7 +26,7 @@ const piecesIn = (fen: string) =>
   fen.slice(0, fen.indexOf(" ")).replace(/[^qrbn]/gi, "").length;
 
 /** The phase that each move was played in. A promotion does not bring the middlegame back. */
-export function phasesOf({ moves }: Game): Phase[] {
+function phasesOf({ moves }: Game): Phase[] {
   let phase: Phase = "opening";
   return moves.map((_, index) => {
     if (index >= OPENING_PLIES && phase !== "endgame") {

@@ -90,8 +90,9 @@ export function parseGameCode(scanned: string): Parsed<Game, CodeProblem> {
   if (!text.startsWith(PREFIX)) return refuse("foreign");
   const [head, version] = /^[^:]*:(\d+):/.exec(text) ?? [];
   if (Number(version) > VERSION) return refuse("newer");
-  if (!head || Number(version) < VERSION || text.length > MAX_CODE_LENGTH)
+  if (!head || Number(version) < VERSION || text.length > MAX_CODE_LENGTH) {
     return refuse("damaged");
+  }
   const body = text.slice(0, -CHECKSUM_DIGITS);
   if (text !== body + checksumOf(body)) return refuse("damaged");
   try {

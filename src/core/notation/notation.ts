@@ -16,7 +16,7 @@ export const localizeSan = (san: string, language: Language): string =>
   );
 
 /** `12.` before White's move at `index`, `12…` before Black's. */
-export const plyPrefix = (index: number): string =>
+const plyPrefix = (index: number): string =>
   `${moveNumber(index)}${sideToMove(index) === "white" ? "." : "…"}`;
 
 export const numberedMove = (

@@ -46,9 +46,9 @@ export function parsePgn(text: string): Parsed<PgnGame, PgnProblem> {
   for (const [token, tag, value = "", comment] of text.matchAll(TOKEN)) {
     if (token === "(") depth++;
     else if (token === ")" && depth > 0) depth--;
-    else if (depth > 0 || /^(?:[;$%]|\d+\s*\.|[.!?]+$|e\.p\.)/.test(token))
+    else if (depth > 0 || /^(?:[;$%]|\d+\s*\.|[.!?]+$|e\.p\.)/.test(token)) {
       continue;
-    else if (comment !== undefined) {
+    } else if (comment !== undefined) {
       const move = moves.at(-1);
       if (!move) continue;
       comments[moves.length - 1] += comment;

@@ -3,13 +3,8 @@ import { useAtomValue } from "jotai";
 import { type ComponentProps, useCallback, useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { IconButton, Text } from "react-native-paper";
 
-import {
-  notationLanguageAtom,
-  preferencesAtom,
-} from "../../../atoms/settingsAtoms";
-import { numberedMove } from "../../../core/notation/notation";
+import { preferencesAtom } from "../../../atoms/settingsAtoms";
 import {
   amended,
   withEnding,
@@ -22,7 +17,6 @@ import { movesLostBy } from "../../../core/scoresheet/record";
 import { useGameText } from "../../../hooks/useGameText";
 import { useNotices } from "../../../hooks/useNotices";
 import type { Game } from "../../../models/Game";
-import { moveNumber, sideToMove } from "../../../models/Side";
 import { MoveEntry } from "../../../ui/board/MoveEntry";
 import { BoardPage } from "../../../ui/BoardPage";
 import { Button } from "../../../ui/Button";
@@ -33,6 +27,7 @@ import { Prompt } from "../../../ui/Prompt";
 import { type ScreenProps, useStack } from "../../../ui/routes";
 import { space } from "../../../ui/spacing";
 import { ResultPicker } from "../components/ResultPicker";
+import { SheetToolbar } from "../components/SheetToolbar";
 import { sameEnding, useScoresheetDraft } from "../hooks/useScoresheetDraft";
 
 type Confirmation = Omit<ComponentProps<typeof ConfirmDialog>, "onCancel">;
@@ -42,7 +37,6 @@ function Editor({ game }: { game: Game }) {
   const text = useGameText();
   const stack = useStack();
   const { warn } = useNotices();
-  const language = useAtomValue(notationLanguageAtom);
   const { quickEntry } = useAtomValue(preferencesAtom);
   const { saved, draft, setDraft, enter, save } = useScoresheetDraft(game);
   const [correcting, setCorrecting] = useState<number | null>(null);
@@ -106,15 +100,6 @@ function Editor({ game }: { game: Game }) {
     [],
   );
 
-  let prompt: string = t(`game.missing.${sideToMove(index)}`, {
-    move: moveNumber(index),
-  });
-  if (wrong) {
-    prompt = t("game.correcting", {
-      move: numberedMove(index, wrong.san, language),
-    });
-  } else if (ended) prompt = text.ending(ended);
-
   return (
     <BoardPage
       board={(size) => (
@@ -128,37 +113,13 @@ function Editor({ game }: { game: Game }) {
         />
       )}
     >
-      <View style={styles.row}>
-        <Text
-          variant="titleMedium"
-          numberOfLines={2}
-          style={styles.grow}
-          aria-live="polite"
-          testID="sheet-prompt"
-        >
-          {prompt}
-        </Text>
-        <IconButton
-          icon={wrong ? "close" : "undo"}
-          size={28}
-          style={styles.icon}
-          accessibilityLabel={t(wrong ? "common.cancel" : "game.undo")}
-          disabled={moves.length === 0}
-          onPress={() =>
-            wrong ? setCorrecting(null) : setDraft(withoutLastMove(draft))
-          }
-          testID="sheet-undo"
-        />
-        <IconButton
-          icon="flag-checkered"
-          size={28}
-          style={styles.icon}
-          accessibilityLabel={t("scoresheet.changeResult")}
-          disabled={!!ended || saved.status !== "finished"}
-          onPress={() => ask("result")}
-          testID="sheet-result"
-        />
-      </View>
+      <SheetToolbar
+        {...{ draft, index }}
+        onUndo={() =>
+          wrong ? setCorrecting(null) : setDraft(withoutLastMove(draft))
+        }
+        onSetResult={() => ask("result")}
+      />
       <MoveList
         moves={moves}
         current={correcting ?? moves.length - 1}
@@ -166,7 +127,7 @@ function Editor({ game }: { game: Game }) {
         style={styles.grow}
         testID="sheet-move"
       />
-      <View style={[styles.row, styles.footer]}>
+      <View style={styles.footer}>
         {stopsShort && moves.length > 0 && (
           <Button
             compact
@@ -222,15 +183,14 @@ export const ScoresheetScreen = ({ route }: ScreenProps<"Scoresheet">) => (
 );
 
 const styles = StyleSheet.create({
-  row: {
+  footer: {
+    paddingVertical: space.sm,
     flexDirection: "row",
     alignItems: "center",
     gap: space.sm,
     paddingHorizontal: space.lg,
   },
-  footer: { paddingVertical: space.sm },
   grow: { flex: 1 },
-  icon: { margin: 0 },
   picker: {
     flexShrink: 1,
     paddingHorizontal: space.lg,

@@ -1,4 +1,3 @@
-import { useRoute } from "@react-navigation/native";
 import { useLayoutEffect, useMemo, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
@@ -85,9 +84,9 @@ function Study({ lesson }: { lesson: Lesson }) {
   );
 }
 
-export function LessonScreen() {
+export function LessonScreen({ route }: ScreenProps<"Lesson">) {
   const stack = useStack();
-  const { lessonId } = useRoute<ScreenProps<"Lesson">["route"]>().params;
+  const { lessonId } = route.params;
   const lesson = lessonById(lessonId);
   useLayoutEffect(
     () => stack.setOptions({ title: lesson.title }),

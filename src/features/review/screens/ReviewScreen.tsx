@@ -1,12 +1,10 @@
-import { useRoute } from "@react-navigation/native";
-
 import { LoadedGame } from "../../../ui/Loaded";
 import type { ScreenProps } from "../../../ui/routes";
 import { GameReplay } from "../components/GameReplay";
 import { UnrecordedGame } from "../components/UnrecordedGame";
 
-export function ReviewScreen() {
-  const { gameId } = useRoute<ScreenProps<"Review">["route"]>().params;
+export function ReviewScreen({ route }: ScreenProps<"Review">) {
+  const { gameId } = route.params;
   return (
     <LoadedGame id={gameId}>
       {(game) =>

@@ -2,8 +2,8 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
 
-import { corner, space } from "../../../ui/spacing";
-import { useColors } from "../../../ui/theme";
+import { OutlinedCard } from "../../../ui/OutlinedCard";
+import { space } from "../../../ui/spacing";
 import { Note } from "./Note";
 
 interface Props {
@@ -17,18 +17,8 @@ interface Props {
 }
 
 export function Tile({ title, summary, empty, children, testID }: Props) {
-  const colors = useColors();
   return (
-    <View
-      style={[
-        styles.tile,
-        {
-          backgroundColor: colors.elevation.level1,
-          borderColor: colors.outlineVariant,
-        },
-      ]}
-      testID={testID}
-    >
+    <OutlinedCard style={styles.tile} testID={testID}>
       <View style={styles.head}>
         <Text variant="titleMedium" role="heading" style={styles.title}>
           {title}
@@ -36,14 +26,12 @@ export function Tile({ title, summary, empty, children, testID }: Props) {
         {!empty && summary && <Note>{summary}</Note>}
       </View>
       {empty ? <Note testID={`${testID}-empty`}>{empty}</Note> : children}
-    </View>
+    </OutlinedCard>
   );
 }
 
 const styles = StyleSheet.create({
   tile: {
-    borderWidth: 1,
-    borderRadius: corner.md,
     padding: space.lg,
     gap: space.md,
   },

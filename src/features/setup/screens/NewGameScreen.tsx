@@ -170,7 +170,7 @@ function SetupForm({ saved }: { saved: TimeControl[] }) {
   );
 }
 
-export const SetupScreen = () => (
+export const NewGameScreen = () => (
   <Loaded query={useLibraryQuery(readControls)}>
     {(saved) => <SetupForm saved={saved} />}
   </Loaded>

@@ -13,7 +13,7 @@ const NOTES = [
   { key: "data", icon: "cellphone" },
 ] as const;
 
-export function AboutScreen() {
+export function AppInfoScreen() {
   const { t } = useTranslation();
   const stack = useStack();
   return (

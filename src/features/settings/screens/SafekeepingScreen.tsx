@@ -11,7 +11,7 @@ import { space } from "../../../ui/spacing";
 import { BackupOutcome, BackupProgress } from "../components/BackupStatus";
 import { useBackup } from "../hooks/useBackup";
 
-export function BackupScreen() {
+export function SafekeepingScreen() {
   const { t } = useTranslation();
   const { lastBackupAt } = useAtomValue(preferencesAtom);
   const language = useAtomValue(uiLanguageAtom);

@@ -26,7 +26,7 @@ const SWITCH_ICONS = {
   quickEntry: "gesture-tap",
 } as const;
 
-export function SettingsScreen({ navigation }: ScreenProps<"Settings">) {
+export function PreferencesScreen({ navigation }: ScreenProps<"Settings">) {
   const { t } = useTranslation();
   const { warn } = useNotices();
   const { premium, freeGames } = useAccess();
