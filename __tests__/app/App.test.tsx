@@ -7,7 +7,7 @@ import { App } from "../../src/app/App";
 import * as halfLayout from "../../src/features/game/logic/halfLayout";
 import * as theme from "../../src/ui/theme";
 
-const mockPhone = { diskFull: false, loaded: [] };
+const mockPhone = { diskFull: false, faultyScreen: false, loaded: [] };
 
 jest.mock("@op-engineering/op-sqlite", () => ({
   async openAsync() {
@@ -32,7 +32,9 @@ jest.mock("@op-engineering/op-sqlite", () => ({
 jest.mock("@react-native-community/netinfo", () =>
   require("@react-native-community/netinfo/jest/netinfo-mock"),
 );
-jest.mock("react-native-config", () => ({}));
+jest.mock("react-native-config", () => ({
+  API_URL: "https://backend.invalid",
+}));
 jest.mock("react-native-fs", () => ({}));
 jest.mock("react-native-share", () => ({}));
 jest.mock("react-native-sound", () => ({}));
@@ -41,11 +43,40 @@ jest.mock("react-native-keep-awake", () => ({
   activate: jest.fn(),
   deactivate: jest.fn(),
 }));
-jest.mock("../../src/features/settings/screens/AboutScreen", () => ({
-  AboutScreen() {
-    throw new Error("A fault in another screen");
+jest.mock("react-native-keychain", () => ({
+  getGenericPassword: async () => false,
+}));
+jest.mock("react-native-tts", () => ({}));
+jest.mock("@react-native-documents/picker", () => ({}));
+jest.mock("react-native-vision-camera", () => ({
+  VisionCamera: { cameraPermissionStatus: "denied" },
+  useObjectOutput: () => ({}),
+}));
+jest.mock("react-native-worklets", () =>
+  require("react-native-worklets/src/mock"),
+);
+jest.mock("../../src/features/settings/screens/AppInfoScreen", () => ({
+  AppInfoScreen(props) {
+    if (mockPhone.faultyScreen) throw new Error("A fault in another screen");
+    return jest
+      .requireActual("../../src/features/settings/screens/AppInfoScreen")
+      .AppInfoScreen(props);
   },
 }));
+
+function mockWatched(name, path) {
+  mockPhone.loaded.push(name);
+  return jest.requireActual(path);
+}
+jest.mock("../../src/generated/engine.json", () =>
+  mockWatched("engine", "../../src/generated/engine.json"),
+);
+jest.mock("../../assets/openings/catalogue.json", () =>
+  mockWatched("catalogue", "../../assets/openings/catalogue.json"),
+);
+jest.mock("../../src/features/repertoire/logic/lessons", () =>
+  mockWatched("lessons", "../../src/features/repertoire/logic/lessons"),
+);
 
 const settle = (ms = 0) => act(() => jest.advanceTimersByTimeAsync(ms));
 
@@ -81,6 +112,7 @@ describe("during a game", () => {
   // The store outlives the tree, as it does when Android rebuilds the activity, so each test ends its game.
   let backListeners;
   beforeEach(async () => {
+    jest.clearAllMocks();
     backListeners = jest.spyOn(BackHandler, "addEventListener");
     await render(<App />);
     await settle(100);
@@ -90,6 +122,11 @@ describe("during a game", () => {
     await activate("game-actions-white", "game-abandon", "confirm");
     await settle(2000);
     jest.restoreAllMocks();
+  });
+
+  test("start-up and play load no engine, catalogue or lesson", async () => {
+    await activate("clock-white", "square-white-e2", "square-white-e4");
+    expect(mockPhone.loaded).toEqual([]);
   });
 
   test("the screen stays awake for the game, and back asks before it leaves", async () => {
@@ -135,6 +172,7 @@ describe("during a game", () => {
   });
 
   test("a crash in another screen leaves the game whole", async () => {
+    mockPhone.faultyScreen = true;
     const logged = jest.spyOn(console, "error").mockImplementation(() => {});
     await activate(
       "clock-white",
@@ -146,7 +184,24 @@ describe("during a game", () => {
     await open("home-menu", "menu-settings", "settings-about");
     expect(screen.getByTestId("screen-crashed")).toBeOnTheScreen();
     expect(logged.mock.calls.join()).toContain("A fault in another screen");
+    mockPhone.faultyScreen = false;
     await open("back", "back", "home-resume");
     expect(screen.getByTestId("moves-white")).toHaveTextContent("1. e4");
   });
+});
+
+test.each([
+  ["statistics-screen", "home-menu menu-statistics"],
+  ["lesson-screen", "home-menu menu-repertoire lesson-row-1"],
+  ["account-username", "home-menu menu-club club-sign-in"],
+  ["scan-screen", "home-menu menu-scan"],
+  ["premium-screen", "home-plan"],
+  ["backup-screen", "home-menu menu-settings settings-backup"],
+  ["about-screen", "home-menu menu-settings settings-about"],
+  ["licences-screen", "home-menu menu-settings settings-licences"],
+])("%s renders from the phone's source", async (shown, taps) => {
+  await render(<App />);
+  await settle(100);
+  await open(...taps.split(" "));
+  expect(screen.getByTestId(shown)).toBeOnTheScreen();
 });

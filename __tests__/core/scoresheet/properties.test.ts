@@ -123,8 +123,9 @@ test("every millisecond is on a clock or was spent while that clock ran", () => 
         const event = eventFor(sitting.game, step);
         if (!isInProgress(sitting.game)) break;
         if (running) expected[running] -= step.ms;
-        if (event.type === "press" && event.side === running)
+        if (event.type === "press" && event.side === running) {
           expected[running] += seconds * 1000;
+        }
         if (event.type === "adjustTime") expected[event.side] += event.ms;
         expect(clocks(run(sitting, step))).toEqual([
           expected.white,
@@ -149,11 +150,12 @@ test("the presses and adjustments account for each clock, and each move has its 
           black: startingMs(timeControl, "black"),
         };
         game.presses.forEach((press, index) => {
-          if (press)
+          if (press) {
             ledger[sideToMove(index)] +=
               press.bonusMs +
               press.stageMs -
               chargeFor(timeControl, press.thinkMs);
+          }
         });
         for (const { side, ms } of game.adjustments) ledger[side] += ms;
         expect(game.clock.bankedMs).toEqual(ledger);
