@@ -9,10 +9,11 @@ const sample = readSampleGames(process.argv[2] ?? "").find((game) => {
   const line = game.moves.map(({ san }) => san).join(" ");
   return thinkTimesOf(game) && /O-O.*=.*#$/.test(line);
 });
-if (!sample)
+if (!sample) {
   throw new Error(
     "No game in the file has usable clocks, castling, a promotion and a mate",
   );
+}
 const { moves, timeControl, name } = sample;
 const times = thinkTimesOf(sample) ?? [];
 
