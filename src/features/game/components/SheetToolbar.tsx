@@ -30,11 +30,11 @@ export function SheetToolbar({ draft, index, onUndo, onSetResult }: Props) {
   let prompt: string = t(`game.missing.${sideToMove(index)}`, {
     move: moveNumber(index),
   });
-  if (wrong)
+  if (wrong) {
     prompt = t("game.correcting", {
       move: numberedMove(index, wrong.san, language),
     });
-  else if (ended) prompt = text.ending(ended);
+  } else if (ended) prompt = text.ending(ended);
 
   return (
     <View style={styles.row}>
