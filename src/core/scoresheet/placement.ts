@@ -60,3 +60,8 @@ export function squaresOf(fen: string, side: Side): Square[] {
   });
   return squares;
 }
+
+export function kingToMove(fen: string): Square | undefined {
+  const king = pieceOf(turnOf(fen), "k");
+  return SQUARES.find((square) => placementOf(fen).get(square) === king);
+}

@@ -2,7 +2,7 @@ import { memo } from "react";
 import { View } from "react-native";
 
 import { CONTAINED } from "../../core/platform/drawing";
-import type { Square } from "../../core/scoresheet/placement";
+import { kingToMove, type Square } from "../../core/scoresheet/placement";
 import type { Selection } from "../../core/scoresheet/tap";
 import type { Move } from "../../models/Game";
 import { Arrows } from "./Arrows";
@@ -42,15 +42,19 @@ export const Board = memo((props: Props) => {
     id,
     onActivate,
   } = props;
+  const checked =
+    lastMove && /[+#]$/.test(lastMove.san) ? kingToMove(fen) : undefined;
   const view = { size, orientation };
   return (
     <View style={[CONTAINED, { width: size, height: size }]}>
       <Chequers {...view} />
-      {lastMove && <PositionMarks {...view} {...{ fen, lastMove }} />}
+      {lastMove && (
+        <PositionMarks {...view} uci={lastMove.uci} checked={checked} />
+      )}
       {selection && <SelectionMarks {...view} {...{ fen, selection }} />}
       <Pieces {...view} fen={fen} animated={!!props.animated} />
       {!!arrows?.length && <Arrows {...view} arrows={arrows} />}
-      <Squares {...{ fen, orientation, id, onActivate }} />
+      <Squares {...{ fen, checked, orientation, id, onActivate }} />
     </View>
   );
 });

@@ -2,14 +2,11 @@ import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 
 import {
-  pieceOf,
   placementOf,
   splitUci,
   type Square,
-  turnOf,
 } from "../../core/scoresheet/placement";
 import type { Selection } from "../../core/scoresheet/tap";
-import type { Move } from "../../models/Game";
 import { BOARD_COLORS } from "../theme";
 import { type BoardView, originOf } from "./geometry";
 
@@ -41,19 +38,14 @@ const Mark = memo(
 );
 
 interface PositionProps extends BoardView {
-  fen: string;
-  lastMove: Pick<Move, "uci" | "san">;
+  uci: string;
+  checked: Square | undefined;
 }
 
 /** The last move, and the king that it checks. */
 export const PositionMarks = memo(
-  ({ fen, lastMove, ...view }: PositionProps) => {
-    const { from, to } = splitUci(lastMove.uci);
-    const king = /[+#]$/.test(lastMove.san) && pieceOf(turnOf(fen), "k");
-    const [checked] =
-      (king &&
-        Array.from(placementOf(fen)).find(([, piece]) => piece === king)) ||
-      [];
+  ({ uci, checked, ...view }: PositionProps) => {
+    const { from, to } = splitUci(uci);
     return (
       <>
         <Mark kind="lastMove" square={from} {...view} />
