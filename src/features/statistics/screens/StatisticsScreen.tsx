@@ -31,7 +31,7 @@ function Tiles() {
   const query = useLibraryQuery(
     useCallback(({ database }) => readStatistics(database, since), [since]),
   );
-  // The card at the foot would otherwise show at the top for a moment, and hold the tiles up.
+  // What starts off screen renders a frame after the first tiles, so that it does not hold them up.
   const settled = useDeferredValue(query.data !== undefined || query.failed);
 
   return (
@@ -51,14 +51,18 @@ function Tiles() {
             <ResultsTile sides={sides} />
             <FormTile form={form} />
             <MonthsTile played={months} />
-            <OpeningsTile openings={openings} />
-            <PhasesTile phases={phases} />
-            <OpponentsTile
-              regulars={regulars}
-              onOpen={(opponentId) =>
-                stack.navigate("HeadToHead", { opponentId, since })
-              }
-            />
+            {settled && (
+              <>
+                <OpeningsTile openings={openings} />
+                <PhasesTile phases={phases} />
+                <OpponentsTile
+                  regulars={regulars}
+                  onOpen={(opponentId) =>
+                    stack.navigate("HeadToHead", { opponentId, since })
+                  }
+                />
+              </>
+            )}
           </>
         )}
       </Loaded>
