@@ -1,4 +1,5 @@
 import { type Game, isInProgress } from "../../models/Game";
+import { sameMoves } from "../scoresheet/record";
 
 export type Copy = Pick<Game, "revision" | "status" | "analysisStatus">;
 
@@ -29,10 +30,6 @@ export function verdictOn(
   if (isInProgress(incoming) && clockTaken) return "wait";
   return held ? "replace" : "add";
 }
-
-const sameMoves = (a: Game, b: Game) =>
-  a.moves.length === b.moves.length &&
-  a.moves.every((move, index) => move.uci === b.moves[index]?.uci);
 
 /** `game` with the finished analysis of `other`, if it lacks one and their moves are the same; otherwise `game` itself. */
 export function withAnalysisOf(game: Game, other: Game): Game {

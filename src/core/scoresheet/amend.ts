@@ -2,7 +2,7 @@ import type { Ending, Game, Move } from "../../models/Game";
 import { alignPresses } from "../clock/clock";
 import { boardEnding } from "./endings";
 import { declare, judged } from "./outcome";
-import { rewrite } from "./record";
+import { rewrite, sameMoves } from "./record";
 
 // Changes to a game that is over. The scoresheet screen builds a draft with these, then calls `amended`.
 
@@ -53,11 +53,9 @@ const withoutAnalysis = (game: Game): Game => ({
   moves: game.moves.map(unanalysed),
 });
 
-const line = (game: Game) => game.moves.map((move) => move.uci).join();
-
 /** The draft as the next revision of `original`; null when its moves leave it without an ending. */
 export function amended(original: Game, draft: Game): Game | null {
-  const next = line(draft) === line(original) ? draft : withoutAnalysis(draft);
+  const next = sameMoves(draft, original) ? draft : withoutAnalysis(draft);
   const revision = original.revision + 1;
   if (original.status === "finished") return judged({ ...next, revision });
   const recordIncomplete = next.presses.length > next.moves.length;

@@ -9,6 +9,10 @@ export const backlog = (game: Game): number =>
 export const isRecording = (game: Game): boolean =>
   game.mode === "record" && !game.recordingStopped;
 
+export const sameMoves = (a: Game, b: Game) =>
+  a.moves.length === b.moves.length &&
+  a.moves.every((move, index) => move.uci === b.moves[index]?.uci);
+
 /** Gives the move at `index` the times of its press, or those of the move that it replaces. */
 export function timed(game: Game, index: number, move: Move): Move {
   if (game.mode === "clockOnly") return move;
