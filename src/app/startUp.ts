@@ -24,11 +24,11 @@ async function loadLibrary(store: Store) {
   store.set(liveGameAtom, await loadGameInProgress(database));
 }
 
-/** Reads what the first screen needs, and nothing more. Resolves to the function that stops what it started. */
-export async function startUp(store: Store): Promise<() => void> {
+/** Reads what the first screen needs, and nothing more. What it starts runs for the life of the app. */
+export async function startUp(store: Store): Promise<void> {
   const settings = loadSettings(store);
   // A failure to open the games is reported in the user's language, so it waits for the settings.
   await Promise.all([loadLibrary(store).finally(() => settings), settings]);
-  const stops = [keepClock(store), followStore(store)];
-  return () => stops.forEach((stop) => stop());
+  keepClock(store);
+  followStore(store);
 }
